@@ -1,0 +1,79 @@
+import {
+  ReminderSetting,
+  ReminderType,
+  REMINDER_TYPES,
+  ScheduledReminder,
+} from '../models/reminder';
+import {Tables} from '../models/tables';
+import {addDays, CalendarDay, instantAt, timeOfDay} from '../utils/calendarDay';
+import {isRegistered} from './completion';
+import {extensionWindowStart, registrationDeadline} from './deadlines';
+
+export type ReminderFacts = Pick<
+  Tables,
+  'profile' | 'reminderSettings' | 'procedureStates'
+>;
+
+const DAYS_AHEAD: Record<ReminderType, number[]> = {
+  registration: [7, 1],
+  expiry: [90, 30, 7],
+  extensionOpen: [0],
+};
+
+const reminderId = (type: ReminderType, offsetDays: number): string =>
+  `${type}-${offsetDays}`;
+
+export const ALL_REMINDER_IDS = REMINDER_TYPES.flatMap(type =>
+  DAYS_AHEAD[type].map(offsetDays => reminderId(type, offsetDays)),
+);
+
+export const isReminderOn = (
+  settings: ReminderSetting[],
+  type: ReminderType,
+): boolean => settings.find(setting => setting.type === type)?.enabled ?? true;
+
+function deadlineOf(
+  type: ReminderType,
+  {profile, procedureStates}: ReminderFacts,
+): CalendarDay | null {
+  if (type !== 'registration') {
+    return profile.expiryDate;
+  }
+  return profile.entryDate && !isRegistered(profile, procedureStates)
+    ? registrationDeadline(profile.entryDate)
+    : null;
+}
+
+/** Every reminder still to come, earliest first. */
+export function planReminders(
+  facts: ReminderFacts,
+  now: Date,
+  zone: string,
+): ScheduledReminder[] {
+  const time = timeOfDay(
+    facts.profile.reminderHour,
+    facts.profile.reminderMinute,
+  );
+  return REMINDER_TYPES.flatMap(type => {
+    const deadline = deadlineOf(type, facts);
+    if (!deadline || !isReminderOn(facts.reminderSettings, type)) {
+      return [];
+    }
+    const dayZero =
+      type === 'extensionOpen' ? extensionWindowStart(deadline) : deadline;
+    return DAYS_AHEAD[type].map((offsetDays): ScheduledReminder => ({
+      id: reminderId(type, offsetDays),
+      type,
+      offsetDays,
+      fireAt: instantAt(
+        addDays(dayZero, -offsetDays),
+        time,
+        zone,
+      ).toISOString(),
+      procedureId: type === 'registration' ? 'registration' : 'extension',
+      deadline,
+    }));
+  })
+    .filter(reminder => Date.parse(reminder.fireAt) > now.getTime())
+    .sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt));
+}

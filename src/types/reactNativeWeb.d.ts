@@ -1,0 +1,15 @@
+import 'react-native';
+
+// Props that react-native-web passes to the DOM and phones ignore.
+declare module 'react-native' {
+  interface TextProps {
+    lang?: string;
+    'aria-level'?: number;
+  }
+  interface TextInputProps {
+    'aria-invalid'?: boolean;
+  }
+  interface ModalProps {
+    'aria-label'?: string;
+  }
+}

@@ -1,0 +1,46 @@
+import {ReminderPermission} from '../models/reminder';
+import {ReminderScheduler, WordedReminder} from './reminderScheduler';
+
+export interface MemoryScheduler extends ReminderScheduler {
+  permission: ReminderPermission;
+  readonly pending: Map<string, WordedReminder>;
+  readonly calls: string[];
+}
+
+/** Delivers nothing. It records calls for tests, and stands in where reminders cannot exist. */
+export function createMemoryScheduler(
+  permission: ReminderPermission,
+): MemoryScheduler {
+  const scheduler: MemoryScheduler = {
+    permission,
+    pending: new Map(),
+    calls: [],
+    async schedule(reminder) {
+      scheduler.calls.push(`schedule ${reminder.id}`);
+      if (scheduler.permission !== 'granted') {
+        return 'denied';
+      }
+      scheduler.pending.set(reminder.id, reminder);
+      return 'scheduled';
+    },
+    async cancel(id) {
+      scheduler.calls.push(`cancel ${id}`);
+      scheduler.pending.delete(id);
+    },
+    async cancelAll() {
+      scheduler.calls.push('cancelAll');
+      scheduler.pending.clear();
+    },
+    permissionStatus: async () => scheduler.permission,
+    async requestPermission() {
+      if (scheduler.permission === 'askable') {
+        scheduler.permission = 'granted';
+      }
+    },
+    async nameChannel() {},
+    async dismissDelivered() {
+      scheduler.calls.push('dismissDelivered');
+    },
+  };
+  return scheduler;
+}

@@ -1,0 +1,68 @@
+import {nanoid} from '@reduxjs/toolkit';
+import {ChecklistItem} from '../models/checklist';
+import {DEFAULT_SCALE} from '../models/gpa';
+import {ProcedureId} from '../models/procedure';
+import {Profile} from '../models/profile';
+import {tableEdits} from './reducers/tablesSlice';
+import {dismissDeliveredReminders} from './reminderTasks';
+import {Task} from './state';
+import {eraseStorage, whenSaved} from './storageTasks';
+
+/** Resolves to whether the change was stored. */
+export const editProfile =
+  (changes: Partial<Profile>): Task<Promise<boolean>> =>
+  (dispatch, _, {clock}) => {
+    dispatch(
+      tableEdits.profileEdited({
+        ...changes,
+        updatedAt: clock.now().toISOString(),
+      }),
+    );
+    return dispatch(whenSaved());
+  };
+
+export const markProcedure =
+  (id: ProcedureId, done: boolean): Task =>
+  (dispatch, _, {clock}) => {
+    dispatch(
+      tableEdits.procedureMarked({id, done, at: clock.now().toISOString()}),
+    );
+  };
+
+export const tickItem =
+  (item: ChecklistItem, checked: boolean): Task =>
+  dispatch => {
+    if (item.procedureId) {
+      dispatch(markProcedure(item.procedureId, checked));
+    } else {
+      dispatch(tableEdits.checklistEdited({itemId: item.id, checked}));
+    }
+  };
+
+export const addCourse = (termId: string) =>
+  tableEdits.courseAdded({id: nanoid(), termId});
+
+/** Returns the new term's id. */
+export const addTerm =
+  (name: string): Task<string> =>
+  (dispatch, _, {clock}) => {
+    const id = nanoid();
+    dispatch(
+      tableEdits.termAdded({
+        id,
+        name,
+        scale: DEFAULT_SCALE,
+        createdAt: clock.now().toISOString(),
+      }),
+    );
+    return id;
+  };
+
+/** Erasing sets off a rebuild, which cancels every reminder. */
+export const clearAllData = (): Task<Promise<boolean>> => async dispatch => {
+  const erased = await dispatch(eraseStorage());
+  if (erased) {
+    await dispatch(dismissDeliveredReminders());
+  }
+  return erased;
+};

@@ -1,0 +1,67 @@
+import {AppState} from 'react-native';
+import {pause} from '../utils/pause';
+import {clockRead, readClock} from './reducers/timeSlice';
+import {rebuildReminders} from './reminderTasks';
+import {Task} from './state';
+import {loadGroup, saveChanges} from './storageTasks';
+
+const MINUTE = 60_000;
+
+/** Loads what the countdown needs, lets it paint, then does the rest. Also serves as Retry. */
+export const openStoredData = (): Task<Promise<void>> => async dispatch => {
+  await dispatch(loadGroup('stay'));
+  await pause();
+  await Promise.all([
+    dispatch(rebuildReminders()),
+    dispatch(loadGroup('checklist')),
+    dispatch(loadGroup('gpa')),
+  ]);
+};
+
+export const minutePassed =
+  (): Task =>
+  (dispatch, getState, {clock}) => {
+    const {time, reminders} = getState();
+    const reading = readClock(clock);
+    dispatch(clockRead(reading));
+    if (reminders.incomplete || reading.zone !== time.zone) {
+      void dispatch(rebuildReminders());
+    }
+  };
+
+export const returnedToApp =
+  (): Task =>
+  (dispatch, _, {clock}) => {
+    dispatch(clockRead(readClock(clock)));
+    void dispatch(rebuildReminders());
+  };
+
+/** Keeps the store in step with the clock and the system. Returns the way to stop. */
+export const followDevice =
+  (): Task<() => void> =>
+  (dispatch, getState, {clock}) => {
+    // On each whole minute, which covers midnight, fire times and a changed zone or clock.
+    const nextTick = (): ReturnType<typeof setTimeout> =>
+      setTimeout(
+        () => {
+          dispatch(minutePassed());
+          timer = nextTick();
+        },
+        MINUTE - (clock.now().getTime() % MINUTE),
+      );
+    let timer = nextTick();
+    const subscription = AppState.addEventListener('change', appState => {
+      if (getState().storage.writeFailed) {
+        void dispatch(saveChanges());
+      }
+      if (appState === 'active') {
+        dispatch(returnedToApp());
+        clearTimeout(timer);
+        timer = nextTick();
+      }
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  };

@@ -1,0 +1,73 @@
+import {createSlice, PayloadAction} from '@reduxjs/toolkit';
+import {TableGroup, TableName, Tables} from '../../models/tables';
+import {LoadedTables} from '../../repositories/userTables';
+
+interface StorageState {
+  groups: Record<TableGroup, 'loading' | 'ready' | 'unreadable'>;
+  /** Each table as storage holds it; null where that is in doubt. A table not yet loaded is absent. */
+  saved: {[Name in TableName]?: Tables[Name] | null};
+  /** Must be set aside before its table is written over. */
+  damagedText: LoadedTables['damagedText'];
+  damageNotice: boolean;
+  writeFailed: boolean;
+}
+
+const initialState: StorageState = {
+  groups: {stay: 'loading', checklist: 'loading', gpa: 'loading'},
+  saved: {},
+  damagedText: {},
+  damageNotice: false,
+  writeFailed: false,
+};
+
+export const storageSlice = createSlice({
+  name: 'storage',
+  initialState,
+  reducers: {
+    loaded(
+      state,
+      {
+        payload,
+      }: PayloadAction<
+        LoadedTables & {group: TableGroup; newlyDamaged: boolean}
+      >,
+    ) {
+      state.groups[payload.group] = 'ready';
+      Object.assign(state.saved, payload.tables);
+      Object.assign(state.damagedText, payload.damagedText);
+      state.damageNotice ||= payload.newlyDamaged;
+    },
+    loadFailed(state, {payload: group}: PayloadAction<TableGroup>) {
+      state.groups[group] = 'unreadable';
+    },
+    written(
+      state,
+      {
+        payload: {name, value},
+      }: PayloadAction<{name: TableName; value: Tables[TableName] | null}>,
+    ) {
+      Object.assign(state.saved, {[name]: value});
+      if (value) {
+        delete state.damagedText[name];
+      }
+    },
+    writesEnded(state, {payload: succeeded}: PayloadAction<boolean>) {
+      state.writeFailed = !succeeded;
+    },
+    erased: (_, {payload}: PayloadAction<Tables>): StorageState => ({
+      ...initialState,
+      groups: {stay: 'ready', checklist: 'ready', gpa: 'ready'},
+      saved: payload,
+    }),
+    eraseFailed(state) {
+      for (const name of Object.keys(state.saved) as TableName[]) {
+        state.saved[name] = null;
+      }
+    },
+    damageNoticeDismissed(state) {
+      state.damageNotice = false;
+    },
+  },
+});
+
+export const storageEvents = storageSlice.actions;

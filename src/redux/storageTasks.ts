@@ -1,0 +1,114 @@
+import {showToast} from '../managers/toast';
+import {translatorFor} from '../managers/translator';
+import {TableGroup, TableName} from '../models/tables';
+import {eraseTables, setAside, writeTable} from '../repositories/tableStorage';
+import {LoadedTables, loadTables} from '../repositories/userTables';
+import {storageEvents} from './reducers/storageSlice';
+import {blankTables} from './reducers/tablesSlice';
+import {selectLanguage} from './selectors';
+import {Task, TrackerState} from './state';
+
+// Writing stops at the first failure, and this order makes what is left safe:
+// a tick goes before the date that outdates it, courses before their term.
+const WRITE_ORDER: TableName[] = [
+  'procedureStates',
+  'profile',
+  'reminderSettings',
+  'checklistStates',
+  'gpaCourses',
+  'gpaTerms',
+];
+
+const unsavedTables = ({tables, storage: {saved}}: TrackerState): TableName[] =>
+  WRITE_ORDER.filter(name => name in saved && saved[name] !== tables[name]);
+
+/** True if any of the damage is news to the student. */
+async function setAllAside(
+  damagedText: LoadedTables['damagedText'],
+): Promise<boolean> {
+  const copies = Object.entries(damagedText).map(([name, text]) =>
+    // A copy that fails here is made again before the table is written.
+    setAside(name as TableName, text).catch(() => true),
+  );
+  return (await Promise.all(copies)).includes(true);
+}
+
+export const loadGroup =
+  (group: TableGroup): Task<Promise<void>> =>
+  (dispatch, getState, {storageQueue}) =>
+    storageQueue(async () => {
+      if (getState().storage.groups[group] === 'ready') {
+        return;
+      }
+      const loaded = await loadTables(group, selectLanguage(getState())).catch(
+        () => null,
+      );
+      dispatch(
+        loaded
+          ? storageEvents.loaded({
+              ...loaded,
+              group,
+              newlyDamaged: await setAllAside(loaded.damagedText),
+            })
+          : storageEvents.loadFailed(group),
+      );
+    });
+
+/** An unwritten change stays in the store, and goes out with the next write. */
+export const saveChanges =
+  (): Task<Promise<void>> =>
+  (dispatch, getState, {storageQueue}) =>
+    storageQueue(async () => {
+      const state = getState();
+      for (const name of unsavedTables(state)) {
+        const value = state.tables[name];
+        const damagedText = state.storage.damagedText[name];
+        try {
+          if (damagedText !== undefined) {
+            await setAside(name, damagedText);
+          }
+          await writeTable(name, value);
+        } catch {
+          dispatch(storageEvents.written({name, value: null}));
+          dispatch(storageEvents.writesEnded(false));
+          showToast(
+            'error',
+            translatorFor(selectLanguage(state))('storage.writeFailed'),
+          );
+          return;
+        }
+        dispatch(storageEvents.written({name, value}));
+      }
+      dispatch(storageEvents.writesEnded(true));
+    });
+
+/** Waits out the writes under way. True if they stored everything. */
+export const whenSaved =
+  (): Task<Promise<boolean>> =>
+  (_, getState, {storageQueue}) =>
+    storageQueue(async () => !getState().storage.writeFailed);
+
+export const eraseStorage =
+  (): Task<Promise<boolean>> =>
+  (dispatch, getState, {storageQueue}) =>
+    storageQueue(async () => {
+      const language = selectLanguage(getState());
+      try {
+        await eraseTables();
+      } catch {
+        // Some keys may be gone while the screens still show them, so write them back.
+        dispatch(storageEvents.eraseFailed());
+        void dispatch(saveChanges());
+        showToast('error', translatorFor(language)('storage.eraseFailed'));
+        return false;
+      }
+      const blank = blankTables(language);
+      // Onboarded in memory only: the next launch finds no profile and starts with setup.
+      dispatch(
+        storageEvents.erased({
+          ...blank,
+          profile: {...blank.profile, onboarded: true},
+        }),
+      );
+      return true;
+    });

@@ -1,0 +1,92 @@
+import {Allow, parse as parseCutOff} from 'partial-json';
+import {ObjectSchema, Schema} from 'yup';
+import {pause} from '../utils/pause';
+
+export interface Salvaged<T> {
+  value: T;
+  damaged: boolean;
+}
+
+const ROWS_BETWEEN_PAUSES = 25;
+
+/** Of cut-off text, the complete rows or fields before the cut. */
+function readJson(text: string, openPart: number): Salvaged<unknown> {
+  try {
+    return {value: JSON.parse(text), damaged: false};
+  } catch {
+    try {
+      return {value: parseCutOff(text, openPart), damaged: true};
+    } catch {
+      return {value: null, damaged: true};
+    }
+  }
+}
+
+/** A bad field takes its default; the row is lost only if that field has none. */
+function checkRow<Row extends object>(
+  raw: unknown,
+  schema: ObjectSchema<Row>,
+  defaults: Partial<Row>,
+): Salvaged<Row | null> {
+  if (typeof raw !== 'object' || raw === null || Array.isArray(raw)) {
+    return {value: null, damaged: true};
+  }
+  const fallback: Record<string, unknown> = defaults;
+  const given: Record<string, unknown> = {...defaults, ...raw};
+  const row: Record<string, unknown> = {};
+  let damaged = Object.keys(raw).some(
+    key => !Object.hasOwn(schema.fields, key),
+  );
+  for (const [key, field] of Object.entries(schema.fields)) {
+    if ((field as Schema).isValidSync(given[key], {strict: true})) {
+      row[key] = given[key];
+    } else if (key in fallback) {
+      row[key] = fallback[key];
+      damaged = true;
+    } else {
+      return {value: null, damaged: true};
+    }
+  }
+  return {value: row as Row, damaged};
+}
+
+export function salvageObject<Row extends object>(
+  text: string | null,
+  schema: ObjectSchema<Row>,
+  defaults: Row,
+): Salvaged<Row> {
+  if (text === null) {
+    return {value: defaults, damaged: false};
+  }
+  const json = readJson(text, Allow.OBJ);
+  const row = checkRow(json.value, schema, defaults);
+  return {value: row.value ?? defaults, damaged: json.damaged || row.damaged};
+}
+
+export async function salvageRows<Row extends object>(
+  text: string | null,
+  schema: ObjectSchema<Row>,
+  idField: keyof Row,
+  defaults: Partial<Row>,
+): Promise<Salvaged<Row[]>> {
+  const json = readJson(text ?? '[]', Allow.ARR);
+  if (!Array.isArray(json.value)) {
+    return {value: [], damaged: true};
+  }
+  const rows = new Map<unknown, Row>();
+  let damaged = json.damaged;
+  for (const [index, raw] of json.value.entries()) {
+    const row = checkRow(raw, schema, defaults);
+    if (row.value && !rows.has(row.value[idField])) {
+      rows.set(row.value[idField], row.value);
+    }
+    damaged ||= row.damaged;
+    if ((index + 1) % ROWS_BETWEEN_PAUSES === 0) {
+      await pause();
+    }
+  }
+  return {
+    value: [...rows.values()],
+    damaged: damaged || rows.size < json.value.length,
+  };
+}

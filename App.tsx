@@ -1,0 +1,40 @@
+import {StatusBar} from 'expo-status-bar';
+import {ReactElement, useEffect, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {deviceClock} from './src/managers/clock';
+import {deviceLanguage} from './src/managers/deviceLanguage';
+import {createDeviceScheduler} from './src/managers/deviceScheduler';
+import {Root} from './src/navigation/root';
+import {followDevice, openStoredData} from './src/redux/lifecycle';
+import {createTrackerStore} from './src/redux/store';
+import {ThemeProvider} from './src/styles/theme';
+
+export default function App(): ReactElement {
+  const [store] = useState(() =>
+    createTrackerStore(
+      {clock: deviceClock, scheduler: createDeviceScheduler()},
+      deviceLanguage(),
+    ),
+  );
+  useEffect(() => {
+    void store.dispatch(openStoredData());
+    return store.dispatch(followDevice());
+  }, [store]);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider>
+          <Provider store={store}>
+            <Root />
+          </Provider>
+        </ThemeProvider>
+        <StatusBar style="auto" />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

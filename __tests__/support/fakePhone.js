@@ -1,0 +1,101 @@
+// Stand-ins for the native modules, over one state that outlives an app restart.
+export const phone = {};
+
+export function resetPhone() {
+  Object.assign(phone, {
+    storage: new Map(),
+    /** Awaited before each storage or notification call; throw to fail it, or wait to slow it. */
+    beforeCall: async (_operation, _key) => {},
+    zone: 'Asia/Seoul',
+    languageTags: ['en-US'],
+    permission: {status: 'granted', granted: true, canAskAgain: true},
+    promptAnswer: {status: 'granted', granted: true, canAskAgain: true},
+    prompts: 0,
+    channel: null,
+    pending: new Map(),
+    delivered: [],
+    lastTap: null,
+    tapListeners: new Set(),
+    connected: true,
+    clipboard: null,
+    androidPicker: null,
+  });
+}
+
+resetPhone();
+
+const call =
+  (operation, act) =>
+  async (...args) => {
+    await phone.beforeCall(operation, args[0]);
+    return act(...args);
+  };
+
+export const asyncStorage = {
+  getItem: call('read', key => phone.storage.get(key) ?? null),
+  setItem: call('write', (key, text) => void phone.storage.set(key, text)),
+  getAllKeys: call('list', () => [...phone.storage.keys()]),
+  multiRemove: call('remove', keys =>
+    keys.forEach(key => phone.storage.delete(key)),
+  ),
+};
+
+export const notifications = {
+  AndroidImportance: {NONE: 2, HIGH: 6},
+  PermissionStatus: {GRANTED: 'granted'},
+  SchedulableTriggerInputTypes: {DATE: 'date'},
+  setNotificationHandler: handler => (phone.foregroundHandler = handler),
+  getPermissionsAsync: call('permission', () => phone.permission),
+  requestPermissionsAsync: call('prompt', () => {
+    phone.prompts += 1;
+    phone.permission = phone.promptAnswer;
+  }),
+  getNotificationChannelAsync: async () => phone.channel,
+  // As on Android, only the name of an existing channel can change.
+  setNotificationChannelAsync: async (id, channel) => {
+    phone.channel = {
+      id,
+      ...channel,
+      importance: phone.channel?.importance ?? channel.importance,
+    };
+  },
+  scheduleNotificationAsync: call('schedule', request =>
+    phone.pending.set(request.identifier, request),
+  ),
+  cancelScheduledNotificationAsync: call('cancel', id =>
+    phone.pending.delete(id),
+  ),
+  cancelAllScheduledNotificationsAsync: call('cancelAll', () =>
+    phone.pending.clear(),
+  ),
+  dismissAllNotificationsAsync: call('dismiss', () => (phone.delivered = [])),
+  getLastNotificationResponse: () => phone.lastTap,
+  clearLastNotificationResponse: () => (phone.lastTap = null),
+  addNotificationResponseReceivedListener: listener => {
+    phone.tapListeners.add(listener);
+    return {remove: () => phone.tapListeners.delete(listener)};
+  },
+};
+
+export const localization = {
+  getLocales: () => phone.languageTags.map(languageTag => ({languageTag})),
+  getCalendars: () => [{timeZone: phone.zone}],
+};
+
+export const netInfo = {
+  configure: settings => (phone.netInfoSettings = settings),
+  refresh: async () => ({isConnected: phone.connected}),
+};
+
+export const clipboard = {
+  setStringAsync: async text => {
+    phone.clipboard = text;
+    return true;
+  },
+};
+
+export const datePicker = {
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: {open: props => (phone.androidPicker = props)},
+};

@@ -1,0 +1,10 @@
+// Runs Expo's command line with no telemetry and no call to Expo's servers.
+Object.assign(process.env, {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_DEPENDENCY_VALIDATION: '1',
+});
+
+const {createRequire} = await import('node:module');
+
+createRequire(import.meta.url)('expo/bin/cli');

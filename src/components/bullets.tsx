@@ -1,0 +1,52 @@
+import {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {layout} from '../styles/layout';
+import {Txt} from './txt';
+import {useWording} from './wording';
+
+/** The Korean name under a translated one, to point at across a counter. */
+export function KoreanName({
+  name,
+}: {
+  name: string | undefined;
+}): ReactElement | null {
+  const {language} = useWording();
+  return language === 'ko' || name === undefined ? null : (
+    <Txt ink="muted" language="ko" selectable>
+      {name}
+    </Txt>
+  );
+}
+
+interface Props {
+  items: string[];
+  numbered?: boolean;
+  koreanNames?: string[];
+}
+
+export function Bullets({items, numbered, koreanNames}: Props): ReactElement {
+  return (
+    <View role="list" style={styles.list}>
+      {items.map((item, index) => (
+        <View key={item} role="listitem" style={layout.topRow}>
+          <Txt
+            variant="row"
+            ink="blue"
+            aria-hidden
+            style={numbered && styles.number}>
+            {numbered ? `${index + 1}.` : '•'}
+          </Txt>
+          <View style={layout.fill}>
+            <Txt>{item}</Txt>
+            <KoreanName name={koreanNames?.[index]} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: 8},
+  number: {minWidth: 16},
+});

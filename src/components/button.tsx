@@ -1,0 +1,107 @@
+import {ReactElement} from 'react';
+import {Ink} from '../styles/palette';
+import {SIZE} from '../styles/sizes';
+import {themedSheet} from '../styles/theme';
+import {Icon, IconName} from './icon';
+import {Tappable} from './tappable';
+import {Txt} from './txt';
+
+type Kind = 'primary' | 'secondary' | 'plain' | 'destructive';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: Kind;
+  icon?: IconName;
+  /** Where the label alone does not say what it acts on. */
+  spokenLabel?: string;
+  testID?: string;
+}
+
+const INKS: Record<Kind, Ink> = {
+  primary: 'onBlue',
+  secondary: 'blue',
+  plain: 'blue',
+  destructive: 'urgent',
+};
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  spokenLabel,
+  testID,
+}: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={spokenLabel}
+      onPress={() => onPress()}
+      style={[styles.button, styles[kind]]}>
+      {icon && <Icon name={icon} ink={INKS[kind]} size={20} />}
+      <Txt
+        variant={kind === 'primary' ? 'heading' : 'row'}
+        ink={INKS[kind]}
+        centered
+        style={styles.label}>
+        {label}
+      </Txt>
+    </Tappable>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  ink?: Ink;
+  testID?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  ink,
+  testID,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.iconOnly}>
+      <Icon name={icon} ink={ink} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedSheet(palette => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    maxWidth: '100%',
+  },
+  label: {flexShrink: 1},
+  primary: {
+    backgroundColor: palette.ink.blue,
+    borderRadius: 28,
+    minHeight: 54,
+    paddingHorizontal: 20,
+  },
+  secondary: {
+    borderWidth: 1,
+    borderColor: palette.ink.blue,
+    borderRadius: SIZE.radius,
+    backgroundColor: palette.card,
+  },
+  plain: {},
+  destructive: {},
+  iconOnly: {alignItems: 'center'},
+}));

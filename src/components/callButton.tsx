@@ -1,0 +1,46 @@
+import {ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import {openDialer} from '../managers/dialer';
+import {layout} from '../styles/layout';
+import {useAnnouncement} from './announcement';
+import {Banner} from './banner';
+import {Button} from './button';
+import {CopyButton} from './copyButton';
+import {useWording} from './wording';
+
+interface Props {
+  number: string;
+  prominent?: boolean;
+  /** Offers Copy before any call has failed. */
+  copyable?: boolean;
+}
+
+export function CallButton({number, prominent, copyable}: Props): ReactElement {
+  const {t} = useWording();
+  const [refused, setRefused] = useState(false);
+  const refusal = refused ? t('contacts.cannotCall', {number}) : undefined;
+  useAnnouncement(refusal);
+  return (
+    <View style={layout.stack}>
+      <View style={layout.wrapRow}>
+        <View style={layout.grow}>
+          <Button
+            kind={prominent ? 'primary' : 'secondary'}
+            icon="phone"
+            testID={`call-${number}`}
+            label={t('contacts.call', {number})}
+            onPress={async () => setRefused(!(await openDialer(number)))}
+          />
+        </View>
+        {(copyable || refused) && (
+          <CopyButton text={number} testID={`copy-${number}`} />
+        )}
+      </View>
+      {refused && (
+        <View role="alert" aria-live="polite">
+          <Banner accent="prepare" icon="alert" text={refusal} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Language} from '../models/language';
+import {layout} from '../styles/layout';
+import {SIZE} from '../styles/sizes';
+import {themedSheet, useTheme} from '../styles/theme';
+import {Tappable} from './tappable';
+import {Txt} from './txt';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  language?: Language;
+  testID?: string;
+}
+
+interface Props<Value> {
+  label: string;
+  hint?: string;
+  choices: Choice<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** `segments` share one line, `grid` wraps; `tabs` are segments that switch a view and show no label. */
+  look?: 'segments' | 'grid' | 'tabs';
+}
+
+export function Choices<Value extends string | number>({
+  label,
+  hint,
+  choices,
+  value,
+  onChange,
+  look = 'segments',
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const {largeText} = useTheme();
+  const tabs = look === 'tabs';
+  const width = look === 'grid' ? styles.gridCell : styles.segmentCell;
+  return (
+    <View style={layout.tightStack}>
+      {!tabs && <Txt variant="label">{label}</Txt>}
+      {hint !== undefined && (
+        <Txt variant="caption" ink="muted">
+          {hint}
+        </Txt>
+      )}
+      <View
+        role={tabs ? 'tablist' : 'radiogroup'}
+        aria-label={label}
+        style={[styles.track, !largeText && styles.across]}>
+        {choices.map(choice => {
+          const chosen = choice.value === value;
+          return (
+            <Tappable
+              key={choice.value}
+              testID={choice.testID}
+              {...(tabs
+                ? {role: 'tab', 'aria-selected': chosen}
+                : {role: 'radio', 'aria-checked': chosen})}
+              onPress={() => onChange(choice.value)}
+              style={[
+                styles.cell,
+                !largeText && width,
+                chosen && styles.chosen,
+              ]}>
+              <Txt
+                variant="label"
+                ink={chosen ? 'blue' : 'text'}
+                language={choice.language}
+                centered>
+                {choice.label}
+              </Txt>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedSheet(palette => ({
+  track: {backgroundColor: palette.track, borderRadius: 10, padding: 3},
+  across: {flexDirection: 'row', flexWrap: 'wrap'},
+  cell: {
+    borderRadius: SIZE.radius,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    paddingHorizontal: 3,
+    paddingVertical: 2,
+  },
+  segmentCell: {flex: 1},
+  gridCell: {width: '33.3%'},
+  chosen: {backgroundColor: palette.chosen, borderColor: palette.ink.blue},
+}));

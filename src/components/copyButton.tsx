@@ -1,0 +1,34 @@
+import {setStringAsync} from 'expo-clipboard';
+import {ReactElement} from 'react';
+import {showToast} from '../managers/toast';
+import {Button} from './button';
+import {useWording} from './wording';
+
+export function CopyButton({
+  text,
+  label,
+  testID,
+}: {
+  text: string;
+  label?: string;
+  testID?: string;
+}): ReactElement {
+  const {t} = useWording();
+  async function copy(): Promise<void> {
+    const copied = await setStringAsync(text).catch(() => false);
+    showToast(
+      copied ? 'success' : 'error',
+      t(copied ? 'common.copied' : 'common.copyFailed'),
+    );
+  }
+  return (
+    <Button
+      kind="secondary"
+      icon="content-copy"
+      testID={testID}
+      label={label ?? t('common.copy')}
+      spokenLabel={label ?? `${t('common.copy')} ${text}`}
+      onPress={copy}
+    />
+  );
+}

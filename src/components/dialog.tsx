@@ -1,0 +1,83 @@
+import {ReactElement, ReactNode} from 'react';
+import {Modal, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZE} from '../styles/sizes';
+import {themedSheet} from '../styles/theme';
+import {Button} from './button';
+import {Txt} from './txt';
+import {useWording} from './wording';
+
+interface Props {
+  title: string;
+  text?: string;
+  onClose: () => void;
+  closeLabel?: string;
+  children: ReactNode;
+}
+
+/** Shown for as long as it is rendered. `Alert` is no use here: it does nothing in a browser. */
+export function Dialog({
+  title,
+  text,
+  onClose,
+  closeLabel,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const {t} = useWording();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}>
+      <View
+        style={[
+          styles.scrim,
+          {
+            paddingTop: insets.top + SIZE.gap,
+            paddingBottom: insets.bottom + SIZE.gap,
+          },
+        ]}>
+        <ScrollView
+          testID="dialog"
+          style={styles.sheet}
+          contentContainerStyle={styles.content}>
+          <Txt variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Txt>
+          {text !== undefined && <Txt>{text}</Txt>}
+          {children}
+          <Button
+            kind="plain"
+            testID="close-dialog"
+            label={closeLabel ?? t('common.cancel')}
+            onPress={onClose}
+          />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedSheet(palette => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SIZE.gap,
+    backgroundColor: palette.scrim,
+  },
+  sheet: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    backgroundColor: palette.card,
+    borderRadius: SIZE.radius,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  content: {padding: SIZE.pagePadding, paddingBottom: 8, gap: SIZE.gap},
+}));

@@ -1,0 +1,58 @@
+import {ReactElement, ReactNode, Ref} from 'react';
+import {View} from 'react-native';
+import {layout} from '../styles/layout';
+import {SIZE} from '../styles/sizes';
+import {themedSheet} from '../styles/theme';
+import {useAnnouncement} from './announcement';
+import {Txt} from './txt';
+
+export interface LabelledProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** An input with its label above and its error below. */
+export function Labelled({
+  label,
+  hint,
+  error,
+  children,
+  ref,
+}: LabelledProps & {children: ReactNode; ref?: Ref<View>}): ReactElement {
+  useAnnouncement(error);
+  return (
+    <View ref={ref} collapsable={false} style={layout.tightStack}>
+      <Txt variant="label">{label}</Txt>
+      {hint !== undefined && (
+        <Txt variant="caption" ink="muted">
+          {hint}
+        </Txt>
+      )}
+      {children}
+      {error !== undefined && (
+        <Txt variant="caption" ink="urgent" role="alert" aria-live="polite">
+          {error}
+        </Txt>
+      )}
+    </View>
+  );
+}
+
+export const useInputStyles = themedSheet(palette => ({
+  box: {
+    minHeight: SIZE.target,
+    borderWidth: 1,
+    borderColor: palette.inputBorder,
+    borderRadius: SIZE.radius,
+    backgroundColor: palette.card,
+    paddingHorizontal: 12,
+  },
+  refused: {borderColor: palette.ink.urgent},
+  multiline: {
+    minHeight: 88,
+    maxHeight: 160,
+    paddingVertical: 10,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,76 @@
+import {ReactElement, useRef, useState} from 'react';
+import {Platform} from 'react-native';
+import {WebView} from 'react-native-webview';
+import {showToast} from '../managers/toast';
+import {layout} from '../styles/layout';
+import {useHardwareBack} from './hardwareBack';
+import {PageViewerProps} from './pageViewerProps';
+import {useWording} from './wording';
+
+const staysInViewer = (url: string): boolean =>
+  /^(https:\/\/|about:)/i.test(url);
+
+export function PageViewer({
+  url,
+  active,
+  onFailure,
+}: PageViewerProps): ReactElement {
+  const {t} = useWording();
+  const view = useRef<WebView>(null);
+  const [uri, setUri] = useState(url);
+  const [hasHistory, setHasHistory] = useState(false);
+  useHardwareBack(
+    active && hasHistory ? () => view.current?.goBack() : undefined,
+  );
+
+  function permits(target: string, isTopFrame = true): boolean {
+    const permitted = staysInViewer(target);
+    if (!permitted && isTopFrame) {
+      showToast('error', t('links.blocked'));
+    }
+    return permitted;
+  }
+
+  return (
+    <WebView
+      ref={view}
+      testID="page-viewer"
+      source={{uri}}
+      style={layout.fill}
+      incognito
+      // Android keeps localStorage even in incognito, where nothing could clear it.
+      domStorageEnabled={false}
+      // Any URL outside this list would go straight to another app, unasked.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={request =>
+        permits(request.url, request.isTopFrame)
+      }
+      onOpenWindow={({nativeEvent: {targetUrl}}) => {
+        if (permits(targetUrl) && !targetUrl.startsWith('about:')) {
+          setUri(targetUrl);
+        }
+      }}
+      onNavigationStateChange={state => setHasHistory(state.canGoBack)}
+      allowsBackForwardNavigationGestures
+      startInLoadingState
+      onError={onFailure}
+      onHttpError={onFailure}
+      onRenderProcessGone={onFailure}
+      onContentProcessDidTerminate={onFailure}
+    />
+  );
+}
+
+/** Android drops the cookies of visited sites only when an incognito view is made. */
+export function CookieEraser(): ReactElement | null {
+  return Platform.OS === 'android' ? (
+    <WebView
+      testID="cookie-eraser"
+      incognito
+      source={{html: ''}}
+      containerStyle={UNSEEN}
+    />
+  ) : null;
+}
+
+const UNSEEN = {position: 'absolute', width: 1, height: 1, opacity: 0} as const;

@@ -1,0 +1,22 @@
+import {ReactElement, useEffect} from 'react';
+import {Linking} from 'react-native';
+import {Banner} from './banner';
+import {ScrollBody} from './frame';
+import {PageViewerProps} from './pageViewerProps';
+import {useWording} from './wording';
+
+/** Most sites refuse to be framed, so the page gets a tab of its own. */
+export function PageViewer({url}: PageViewerProps): ReactElement {
+  const {t} = useWording();
+  useEffect(() => {
+    void Linking.openURL(url);
+  }, [url]);
+  return (
+    <ScrollBody>
+      <Banner accent="blue" icon="open-in-new" text={t('links.openedInTab')} />
+    </ScrollBody>
+  );
+}
+
+/** Sites open in the browser's own tabs, so the app holds none of their cookies. */
+export const CookieEraser = (): null => null;

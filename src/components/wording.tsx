@@ -1,0 +1,48 @@
+import {TFunction} from 'i18next';
+import {createContext, ReactElement, ReactNode, use, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {i18n} from '../managers/translator';
+import {inLanguage, Language, Translated} from '../models/language';
+import {CalendarDay, spellDay} from '../utils/calendarDay';
+
+export interface Wording {
+  language: Language;
+  t: TFunction;
+  /** Bundled content in this language. */
+  pick: <T>(text: Translated<T>) => T;
+  spell: (day: CalendarDay) => string;
+}
+
+const WordingContext = createContext<Wording | null>(null);
+
+export function WordingProvider({
+  language,
+  children,
+}: {
+  language: Language;
+  children: ReactNode;
+}): ReactElement {
+  const {t} = useTranslation(undefined, {
+    i18n,
+    lng: language,
+    useSuspense: false,
+  });
+  const wording = useMemo(
+    (): Wording => ({
+      language,
+      t,
+      pick: text => inLanguage(text, language),
+      spell: day => spellDay(day, language),
+    }),
+    [language, t],
+  );
+  return <WordingContext value={wording}>{children}</WordingContext>;
+}
+
+export function useWording(): Wording {
+  const wording = use(WordingContext);
+  if (!wording) {
+    throw new Error('useWording needs a WordingProvider above it');
+  }
+  return wording;
+}

@@ -1,0 +1,37 @@
+import {NavigatorScreenParams} from '@react-navigation/native';
+import {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {ProcedureId} from '../models/procedure';
+
+export type TabRoutes = {
+  Home: undefined;
+  Procedures: undefined;
+  PartTime: undefined;
+  Info: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Stay: undefined;
+  Procedure: {id: ProcedureId};
+  WorkRules: undefined;
+  GpaConverter: undefined;
+  GpaTerms: undefined;
+  GpaTerm: {id: string};
+  Guides: undefined;
+  Guide: {id: string};
+  Contacts: undefined;
+  Links: undefined;
+  Link: {id: string};
+  Settings: undefined;
+};
+
+export type SceneProps<Route extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Route>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

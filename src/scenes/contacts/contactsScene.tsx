@@ -1,0 +1,53 @@
+import {ReactElement} from 'react';
+import {View} from 'react-native';
+import {FirstScreenful} from '../../components/belowTheFold';
+import {KoreanName} from '../../components/bullets';
+import {CallButton} from '../../components/callButton';
+import {Card} from '../../components/card';
+import {Txt} from '../../components/txt';
+import {useWording} from '../../components/wording';
+import {Contact} from '../../models/contact';
+import {bundledContacts} from '../../repositories/content';
+import {layout} from '../../styles/layout';
+import {Page} from '../shell/page';
+
+function ContactCard({contact}: {contact: Contact}): ReactElement {
+  const {pick} = useWording();
+  return (
+    <Card testID={`contact-${contact.id}`}>
+      <View style={layout.tightStack}>
+        <Txt
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          ink={contact.emergency ? 'urgent' : 'text'}>
+          {pick(contact.name)}
+        </Txt>
+        {!contact.emergency && <KoreanName name={contact.name.ko} />}
+        <Txt>{pick(contact.purpose)}</Txt>
+        {contact.hours && (
+          <Txt variant="caption" ink="muted">
+            {pick(contact.hours)}
+          </Txt>
+        )}
+      </View>
+      <CallButton
+        copyable
+        prominent={contact.emergency}
+        number={contact.number}
+      />
+    </Card>
+  );
+}
+
+export function ContactsScene(): ReactElement {
+  const {t} = useWording();
+  const cards = bundledContacts().map(contact => (
+    <ContactCard key={contact.id} contact={contact} />
+  ));
+  return (
+    <Page title={t('contacts.title')}>
+      <FirstScreenful count={4}>{cards}</FirstScreenful>
+    </Page>
+  );
+}

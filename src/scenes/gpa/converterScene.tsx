@@ -1,0 +1,79 @@
+import {ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import {useAnnouncement} from '../../components/announcement';
+import {Banner} from '../../components/banner';
+import {Card} from '../../components/card';
+import {TextField} from '../../components/textField';
+import {Txt} from '../../components/txt';
+import {useWording} from '../../components/wording';
+import {DEFAULT_SCALE, SCALES} from '../../models/gpa';
+import {convertGpa, scaleLabel} from '../../rules/gpa';
+import {layout} from '../../styles/layout';
+import {readNumber} from '../../utils/typedText';
+import {Page} from '../shell/page';
+import {ScaleChoices} from './scaleChoices';
+
+export function ConverterScene(): ReactElement {
+  const {t} = useWording();
+  const [text, setText] = useState('');
+  const [from, setFrom] = useState(DEFAULT_SCALE);
+  const typed = readNumber(text, {min: 0, max: from});
+  const results = [
+    ...SCALES.filter(scale => scale !== from).map(scale => ({
+      label: t('gpa.onScale', {scale: scaleLabel(scale)}),
+      maximum: scale,
+      unit: '',
+    })),
+    {label: t('gpa.percentage'), maximum: 100, unit: '%'},
+  ].map(({label, maximum, unit}) => ({
+    label,
+    figure:
+      typed.kind === 'number'
+        ? convertGpa(typed.value, from, maximum) + unit
+        : '—',
+  }));
+  useAnnouncement(
+    typed.kind === 'number'
+      ? results.map(({label, figure}) => `${label} ${figure}`).join(', ')
+      : undefined,
+  );
+  return (
+    <Page title={t('gpa.converter')}>
+      <Card>
+        <ScaleChoices
+          testPrefix="gpa-from"
+          label={t('gpa.yourScale')}
+          value={from}
+          onChange={setFrom}
+        />
+        <TextField
+          kind="number"
+          testID="gpa-value"
+          label={t('gpa.yourGpa')}
+          value={text}
+          onChange={setText}
+          error={
+            typed.kind === 'refused'
+              ? t('gpa.gpaRange', {max: scaleLabel(from)})
+              : undefined
+          }
+        />
+        <View testID="gpa-converted" aria-live="polite" style={layout.stack}>
+          {results.map(({label, figure}) => (
+            <View key={label} accessible style={layout.wrapRow}>
+              <Txt style={layout.grow}>{label}</Txt>
+              <Txt variant="title" ink="blue">
+                {figure}
+              </Txt>
+            </View>
+          ))}
+        </View>
+      </Card>
+      <Banner
+        accent="blue"
+        icon="information-outline"
+        text={t('gpa.converterNote')}
+      />
+    </Page>
+  );
+}

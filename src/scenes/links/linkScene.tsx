@@ -1,0 +1,93 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {ReactElement, useEffect, useState} from 'react';
+import {ActivityIndicator, Linking} from 'react-native';
+import {Banner} from '../../components/banner';
+import {Button, IconButton} from '../../components/button';
+import {Frame, ScrollBody} from '../../components/frame';
+import {PageViewer} from '../../components/pageViewer';
+import {useWording} from '../../components/wording';
+import {isOffline} from '../../managers/connectivity';
+import {showToast} from '../../managers/toast';
+import {Link} from '../../models/link';
+import {SceneProps} from '../../navigation/routes';
+import {bundledLinks} from '../../repositories/content';
+import {layout} from '../../styles/layout';
+import {NotFound} from '../shell/notFound';
+import {Page} from '../shell/page';
+
+function LinkedSite({link}: {link: Link}): ReactElement {
+  const {t, pick} = useWording();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const [stage, setStage] = useState<'checking' | 'showing' | 'failed'>(
+    'checking',
+  );
+
+  useEffect(() => {
+    if (stage === 'checking') {
+      void isOffline().then(offline =>
+        setStage(offline ? 'failed' : 'showing'),
+      );
+    }
+  }, [stage]);
+
+  const openOutside = () =>
+    Linking.openURL(link.url).catch(() =>
+      showToast('error', t('links.noBrowser')),
+    );
+  return (
+    <Frame
+      title={pick(link.title)}
+      onBack={() => navigation.goBack()}
+      action={
+        <IconButton
+          testID="open-in-browser"
+          icon="open-in-new"
+          label={t('links.openInBrowser')}
+          onPress={openOutside}
+        />
+      }>
+      {stage === 'checking' && (
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          style={layout.fill}
+        />
+      )}
+      {stage === 'showing' && (
+        <PageViewer
+          url={link.url}
+          active={focused}
+          onFailure={() => setStage('failed')}
+        />
+      )}
+      {stage === 'failed' && (
+        <ScrollBody>
+          <Banner
+            testID="no-connection"
+            accent="prepare"
+            icon="wifi-off"
+            title={t('links.offlineTitle')}
+            text={t('links.offlineText')}
+          />
+          <Button
+            testID="retry-link"
+            label={t('common.retry')}
+            onPress={() => setStage('checking')}
+          />
+        </ScrollBody>
+      )}
+    </Frame>
+  );
+}
+
+export function LinkScene({route}: SceneProps<'Link'>): ReactElement {
+  const {t} = useWording();
+  const link = bundledLinks().find(({id}) => id === route.params.id);
+  return link ? (
+    <LinkedSite key={link.id} link={link} />
+  ) : (
+    <Page title={t('links.title')}>
+      <NotFound />
+    </Page>
+  );
+}

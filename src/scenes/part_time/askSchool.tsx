@@ -1,0 +1,47 @@
+import {TFunction} from 'i18next';
+import {memo, ReactElement} from 'react';
+import {Tinted} from '../../components/banner';
+import {CallButton} from '../../components/callButton';
+import {Card} from '../../components/card';
+import {CopyButton} from '../../components/copyButton';
+import {Txt} from '../../components/txt';
+import {useWording} from '../../components/wording';
+import {translatorFor} from '../../managers/translator';
+import {IMMIGRATION_LINE} from '../../models/contact';
+import {Program} from '../../models/profile';
+import {Period} from '../../models/workRule';
+
+interface Props {
+  program: Program;
+  period: Period;
+  reason: 'levelUnsure' | 'noRow';
+}
+
+const question = ({program, period, reason}: Props, t: TFunction): string =>
+  [
+    t(`work.ask.iAm.${program}`),
+    ...(reason === 'levelUnsure' ? [t('work.ask.level')] : []),
+    t(`work.ask.hours.${period}`),
+  ].join(' ');
+
+export const AskSchool = memo(function AskSchool(props: Props): ReactElement {
+  const {t, language} = useWording();
+  const korean = question(props, translatorFor('ko'));
+  return (
+    <Card testID="ask-school" title={t('work.ask.title')} icon="help-circle">
+      <Txt>{t('work.ask.intro')}</Txt>
+      <Tinted accent="blue">
+        <Txt testID="korean-question" variant="row" language="ko" selectable>
+          {korean}
+        </Txt>
+        {language !== 'ko' && <Txt variant="caption">{question(props, t)}</Txt>}
+      </Tinted>
+      <CopyButton
+        testID="copy-question"
+        text={korean}
+        label={t('work.ask.copy')}
+      />
+      <CallButton number={IMMIGRATION_LINE} />
+    </Card>
+  );
+});

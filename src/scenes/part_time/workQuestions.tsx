@@ -1,0 +1,89 @@
+import {TFunction} from 'i18next';
+import {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {RowsCard} from '../../components/card';
+import {Choices} from '../../components/choices';
+import {useWording} from '../../components/wording';
+import {Program} from '../../models/profile';
+import {Period, PERIODS} from '../../models/workRule';
+import {bundledWorkRules} from '../../repositories/content';
+import {LevelAnswer} from '../../rules/workHours';
+import {ProgramChoices} from '../stay_details/programChoices';
+
+interface Props {
+  program: Program | null;
+  level: LevelAnswer;
+  period: Period;
+  onProgram: (program: Program) => void;
+  onLevel: (level: LevelAnswer) => void;
+  onPeriod: (period: Period) => void;
+}
+
+function neededLevel(program: Program | null, t: TFunction): string {
+  const {levels} = bundledWorkRules();
+  if (program === 'bachelor') {
+    return t('work.level.neededByYear', {
+      lower: levels.lowerYears.topik,
+      upper: levels.upperYears.topik,
+    });
+  }
+  return program
+    ? t('work.level.needed', {topik: levels[program].topik})
+    : t('work.level.dependsOnProgram');
+}
+
+export function WorkQuestions({
+  program,
+  level,
+  period,
+  onProgram,
+  onLevel,
+  onPeriod,
+}: Props): ReactElement {
+  const {t} = useWording();
+  return (
+    <RowsCard>
+      <View style={styles.compact}>
+        <ProgramChoices
+          testPrefix="program"
+          value={program}
+          onChange={onProgram}
+        />
+        <Choices
+          label={t('work.level.label')}
+          hint={neededLevel(program, t)}
+          choices={[
+            {value: 'met', label: t('work.level.met'), testID: 'level-met'},
+            {
+              value: 'notMet',
+              label: t('work.level.notMet'),
+              testID: 'level-not-met',
+            },
+            {
+              value: 'unsure',
+              label: t('work.level.unsure'),
+              testID: 'level-unsure',
+            },
+          ]}
+          value={level}
+          onChange={onLevel}
+        />
+        <Choices
+          label={t('work.period.label')}
+          choices={PERIODS.map(value => ({
+            value,
+            label: t(`work.period.${value}`),
+            testID: `period-${value}`,
+          }))}
+          value={period}
+          onChange={onPeriod}
+        />
+      </View>
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Questions, answer and notice must share a 640-point screen.
+  compact: {padding: 10, gap: 8},
+});

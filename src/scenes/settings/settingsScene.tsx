@@ -1,0 +1,106 @@
+import {ReactElement, useState} from 'react';
+import {Linking, Platform} from 'react-native';
+import {expo} from '../../../app.json';
+import {Button} from '../../components/button';
+import {Card} from '../../components/card';
+import {Disclaimer} from '../../components/disclaimer';
+import {PickerField} from '../../components/pickerField';
+import {SwitchRow} from '../../components/switchRow';
+import {Txt} from '../../components/txt';
+import {useWording} from '../../components/wording';
+import {REMINDER_TYPES, ReminderType} from '../../models/reminder';
+import {editProfile} from '../../redux/editTasks';
+import {useTracker, useTrackerDispatch} from '../../redux/hooks';
+import {tableEdits} from '../../redux/reducers/tablesSlice';
+import {selectProfile} from '../../redux/selectors';
+import {isReminderOn} from '../../rules/reminderPlan';
+import {readTimeOfDay, timeOfDay} from '../../utils/calendarDay';
+import {ReminderBanner} from '../home/reminderBanner';
+import {Page} from '../shell/page';
+import {LanguageChoices} from './languageChoices';
+
+function ReminderSwitch({type}: {type: ReminderType}): ReactElement {
+  const {t} = useWording();
+  const dispatch = useTrackerDispatch();
+  const on = useTracker(state =>
+    isReminderOn(state.tables.reminderSettings, type),
+  );
+  return (
+    <SwitchRow
+      testID={`remind-${type}`}
+      label={t(`reminders.types.${type}`)}
+      note={t(`reminders.timing.${type}`)}
+      on={on}
+      onChange={enabled =>
+        dispatch(tableEdits.reminderSwitched({type, enabled}))
+      }
+    />
+  );
+}
+
+function ReminderTime(): ReactElement {
+  const {t} = useWording();
+  const dispatch = useTrackerDispatch();
+  const {reminderHour, reminderMinute} = useTracker(selectProfile);
+  const [unfinished, setUnfinished] = useState<{typed: string | null} | null>(
+    null,
+  );
+  const saved = timeOfDay(reminderHour, reminderMinute);
+  return (
+    <PickerField
+      mode="time"
+      testID="reminder-time"
+      label={t('settings.reminderTime')}
+      value={unfinished ? unfinished.typed : saved}
+      error={
+        unfinished ? t('settings.timeIncomplete', {time: saved}) : undefined
+      }
+      onChange={typed => {
+        const time = readTimeOfDay(typed);
+        setUnfinished(time ? null : {typed});
+        if (time) {
+          void dispatch(
+            editProfile({reminderHour: time.hour, reminderMinute: time.minute}),
+          );
+        }
+      }}
+    />
+  );
+}
+
+export function SettingsScene(): ReactElement {
+  const {t} = useWording();
+  return (
+    <Page title={t('settings.title')}>
+      <Card>
+        <LanguageChoices />
+      </Card>
+      <Card title={t('reminders.title')} icon="bell-outline">
+        <ReminderBanner testID="settings-reminder-banner" />
+        {REMINDER_TYPES.map(type => (
+          <ReminderSwitch key={type} type={type} />
+        ))}
+        <ReminderTime />
+      </Card>
+      {Platform.OS === 'android' && (
+        <Card title={t('settings.androidHelpTitle')} icon="help-circle">
+          <Txt>{t('settings.androidHelpText')}</Txt>
+          <Button
+            kind="secondary"
+            label={t('reminders.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        </Card>
+      )}
+      <Card title={t('settings.about')} icon="information-outline">
+        <Txt variant="row">{`${t('appName')} ${expo.version}`}</Txt>
+        <Txt>{t('common.privacy')}</Txt>
+        <Txt>{t('settings.machineWritten')}</Txt>
+        <Disclaimer />
+        <Txt variant="caption" ink="muted">
+          {t('settings.credits')}
+        </Txt>
+      </Card>
+    </Page>
+  );
+}

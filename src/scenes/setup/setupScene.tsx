@@ -1,0 +1,133 @@
+import {ReactElement, useRef, useState} from 'react';
+import {View} from 'react-native';
+import {Button} from '../../components/button';
+import {Card} from '../../components/card';
+import {ActionBar, Frame, ScrollBody} from '../../components/frame';
+import {useHardwareBack} from '../../components/hardwareBack';
+import {Icon, IconName} from '../../components/icon';
+import {Txt} from '../../components/txt';
+import {useWording} from '../../components/wording';
+import {editProfile} from '../../redux/editTasks';
+import {useTracker, useTrackerDispatch} from '../../redux/hooks';
+import {askForReminders} from '../../redux/reminderTasks';
+import {layout} from '../../styles/layout';
+import {LanguageChoices} from '../settings/languageChoices';
+import {StorageNotices} from '../shell/storageNotices';
+import {RefusalNote, StayFields, useStayForm} from '../stay_details/stayForm';
+
+const STEP = {language: 1, dates: 2, reminders: 3};
+
+function Introduction({
+  icon,
+  title,
+  text,
+}: {
+  icon: IconName;
+  title: string;
+  text: string;
+}): ReactElement {
+  return (
+    <View style={layout.centered}>
+      <Icon name={icon} size={56} />
+      <Txt variant="title" role="heading" aria-level={2} centered>
+        {title}
+      </Txt>
+      <Txt centered>{text}</Txt>
+    </View>
+  );
+}
+
+export function SetupScene(): ReactElement {
+  const {t} = useWording();
+  const dispatch = useTrackerDispatch();
+  const [step, setStep] = useState(STEP.language);
+  const skipping = useRef(false);
+  const inBrowser = useTracker(
+    state => state.reminders.permission === 'unsupported',
+  );
+  const finish = () => dispatch(editProfile({onboarded: true}));
+  const form = useStayForm(() =>
+    skipping.current ? finish() : setStep(STEP.reminders),
+  );
+  const back = step === STEP.language ? undefined : () => setStep(step - 1);
+  useHardwareBack(back);
+
+  // Skipping passes through the form, so dates that were typed are kept.
+  function submitDates(thenFinish: boolean): void {
+    skipping.current = thenFinish;
+    void form.submitForm();
+  }
+
+  const mainButton = {
+    [STEP.language]: {
+      label: t('common.next'),
+      onPress: () => setStep(STEP.dates),
+    },
+    [STEP.dates]: {label: t('common.next'), onPress: () => submitDates(false)},
+    [STEP.reminders]: inBrowser
+      ? {label: t('setup.start'), onPress: finish}
+      : {
+          label: t('reminders.allow'),
+          onPress: () => dispatch(askForReminders()).then(finish),
+        },
+  }[step];
+
+  return (
+    <Frame
+      testID="setup"
+      title={t('setup.step', {step, total: STEP.reminders})}
+      onBack={back}
+      action={
+        <Button
+          kind="plain"
+          testID="setup-skip"
+          label={t('setup.skip')}
+          onPress={form.dirty ? () => submitDates(true) : finish}
+        />
+      }
+      footer={
+        <ActionBar>
+          <RefusalNote form={form} />
+          {mainButton && <Button testID="setup-next" {...mainButton} />}
+        </ActionBar>
+      }>
+      <ScrollBody key={step}>
+        <StorageNotices />
+        {step === STEP.language && (
+          <Card>
+            <Introduction
+              icon="calendar-clock"
+              title={t('appName')}
+              text={t('setup.welcome')}
+            />
+            <LanguageChoices />
+            <Txt variant="caption" ink="muted" centered>
+              {t('common.privacy')}
+            </Txt>
+          </Card>
+        )}
+        {step === STEP.dates && (
+          <>
+            <Txt>{t('setup.datesIntro')}</Txt>
+            <StayFields form={form} />
+          </>
+        )}
+        {step === STEP.reminders && (
+          <Card>
+            <Introduction
+              icon="bell-outline"
+              title={t(
+                inBrowser
+                  ? 'reminders.unsupportedTitle'
+                  : 'reminders.offerTitle',
+              )}
+              text={t(
+                inBrowser ? 'reminders.unsupportedText' : 'reminders.offerText',
+              )}
+            />
+          </Card>
+        )}
+      </ScrollBody>
+    </Frame>
+  );
+}

@@ -1,0 +1,55 @@
+import {ReactElement, ReactNode} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {Banner} from '../../components/banner';
+import {Button} from '../../components/button';
+import {Frame, ScrollBody} from '../../components/frame';
+import {useWording} from '../../components/wording';
+import {TableGroup} from '../../models/tables';
+import {useTracker, useTrackerDispatch} from '../../redux/hooks';
+import {openStoredData} from '../../redux/lifecycle';
+
+function UnreadableBanner(): ReactElement {
+  const {t} = useWording();
+  const dispatch = useTrackerDispatch();
+  return (
+    <Banner
+      testID="unreadable"
+      accent="urgent"
+      icon="alert-circle"
+      title={t('storage.unreadableTitle')}
+      text={t('storage.unreadableText')}>
+      <Button
+        testID="retry-load"
+        label={t('common.retry')}
+        onPress={() => dispatch(openStoredData())}
+      />
+    </Banner>
+  );
+}
+
+export function UnreadableScene(): ReactElement {
+  const {t} = useWording();
+  return (
+    <Frame title={t('appName')}>
+      <ScrollBody>
+        <UnreadableBanner />
+      </ScrollBody>
+    </Frame>
+  );
+}
+
+/** Nothing can be edited, and so written over, before its table has been read. */
+export function WhenLoaded({
+  group,
+  children,
+}: {
+  group: TableGroup;
+  children: ReactNode;
+}): ReactNode {
+  const {t} = useWording();
+  const status = useTracker(state => state.storage.groups[group]);
+  if (status === 'loading') {
+    return <ActivityIndicator aria-label={t('common.loading')} />;
+  }
+  return status === 'ready' ? children : <UnreadableBanner />;
+}

@@ -1,0 +1,25 @@
+import {ReactElement} from 'react';
+import {Choices} from '../../components/choices';
+import {useWording} from '../../components/wording';
+import {Program, PROGRAMS} from '../../models/profile';
+
+interface Props {
+  value: Program | null;
+  onChange: (program: Program) => void;
+  testPrefix: string;
+}
+
+export function ProgramChoices({testPrefix, ...choice}: Props): ReactElement {
+  const {t} = useWording();
+  return (
+    <Choices
+      {...choice}
+      label={t('program.label')}
+      choices={PROGRAMS.map(value => ({
+        value,
+        label: t(`program.${value}`),
+        testID: `${testPrefix}-${value}`,
+      }))}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import {StyleSheet} from 'react-native';
+import {SIZE} from './sizes';
+
+export const layout = StyleSheet.create({
+  fill: {flex: 1},
+  grow: {flexGrow: 1, maxWidth: '100%'},
+  hidden: {display: 'none'},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SIZE.gap},
+  topRow: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
+  wrapRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 8,
+  },
+  stack: {gap: SIZE.gap},
+  tightStack: {gap: 4},
+  cardBody: {padding: SIZE.cardPadding, gap: SIZE.gap},
+  centered: {alignItems: 'center', gap: SIZE.gap},
+  column: {width: '100%', maxWidth: SIZE.pageWidth, alignSelf: 'center'},
+});

@@ -1,6 +1,6 @@
 import {useFonts} from 'expo-font';
-import bold from 'pretendard/dist/public/static/Pretendard-Bold.otf';
-import regular from 'pretendard/dist/public/static/Pretendard-Regular.otf';
+import bold from '../assets/fonts/Pretendard-Bold.otf';
+import regular from '../assets/fonts/Pretendard-Regular.otf';
 import icons from '../assets/icons.ttf';
 
 /** True once text can be drawn: a phone does not redraw it when a font arrives late. */

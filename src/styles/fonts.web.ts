@@ -1,6 +1,6 @@
 import {Asset} from 'expo-asset';
-import bold from 'pretendard/dist/web/static/woff2/Pretendard-Bold.woff2';
-import regular from 'pretendard/dist/web/static/woff2/Pretendard-Regular.woff2';
+import bold from '../assets/fonts/Pretendard-Bold.woff2';
+import regular from '../assets/fonts/Pretendard-Regular.woff2';
 import icons from '../assets/icons.ttf';
 
 function addFace(

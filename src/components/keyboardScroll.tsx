@@ -19,14 +19,14 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
   const focused = useRef<View | null>(null);
   const offset = useRef(0);
 
-  const reveal = useCallback(() => {
+  const reveal = useCallback((onlyIfInView: boolean) => {
     focused.current?.measureInWindow((_x, fieldTop, _width, fieldHeight) =>
       viewport.current?.measureInWindow((_left, top, _across, height) => {
         const hidden = Math.min(
           fieldTop + fieldHeight + CLEARANCE - (top + height),
           fieldTop - top,
         );
-        if (hidden > 0) {
+        if (hidden > 0 && (!onlyIfInView || fieldTop < top + height)) {
           scroller.current?.scrollTo({
             y: offset.current + hidden,
             animated: false,
@@ -45,7 +45,7 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
       <View
         ref={viewport}
         collapsable={false}
-        onLayout={reveal}
+        onLayout={() => reveal(false)}
         style={layout.fill}>
         <ScrollView
           ref={scroller}
@@ -54,7 +54,8 @@ export function KeyboardScroll(props: ScrollViewProps): ReactElement {
           onScroll={event => {
             offset.current = event.nativeEvent.contentOffset.y;
           }}
-          onContentSizeChange={reveal}
+          // A field that the student has scrolled away from must not pull the page back.
+          onContentSizeChange={() => reveal(true)}
           {...props}
         />
       </View>

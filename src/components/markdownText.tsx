@@ -1,13 +1,12 @@
 import MarkdownIt from 'markdown-it';
 import cjkFriendly from 'markdown-it-cjk-friendly';
 import {ReactElement, useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Markdown, {RenderRules} from 'react-native-markdown-display';
 import {textStyle} from '../styles/textStyles';
 import {useTheme} from '../styles/theme';
 import {typeface} from '../styles/typeface';
 import {useWording} from './wording';
-import {View} from 'react-native';
 
 // Only what guides use, so no link or image can reach the network. Without the
 // plugin, bold text that ends in CJK punctuation keeps its asterisks.

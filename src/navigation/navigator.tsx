@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ReactElement, useMemo} from 'react';
+import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {ContactsScene} from '../scenes/contacts/contactsScene';
 import {ConverterScene} from '../scenes/gpa/converterScene';
@@ -20,8 +21,10 @@ import {linking} from './linking';
 import {StackRoutes} from './routes';
 import {MainTabs} from './tabs';
 
-// Already on for phones. In a browser it takes hidden tabs out of the layout and the focus order.
-enableScreens();
+// Already on for phones. It takes hidden tabs out of the layout and the focus order.
+if (Platform.OS === 'web') {
+  enableScreens();
+}
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

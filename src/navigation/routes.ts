@@ -29,7 +29,6 @@ export type SceneProps<Route extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Route>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackRoutes {}

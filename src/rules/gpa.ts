@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import {Big} from 'big.js';
 import {CREDIT_RANGE, GpaCourse, GRADE_RANGE, Scale} from '../models/gpa';
 import {readNumber, tidy} from '../utils/typedText';
 

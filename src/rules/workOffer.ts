@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import {Big} from 'big.js';
 import {Period} from '../models/workRule';
 import {NumberRange} from '../utils/typedText';
 import {WorkBar} from './workBars';

@@ -1,4 +1,4 @@
-import {ReactElement, useMemo, useState} from 'react';
+import {ReactElement, useState} from 'react';
 import {BelowTheFold} from '../../components/belowTheFold';
 import {Bullets} from '../../components/bullets';
 import {Card} from '../../components/card';
@@ -43,10 +43,7 @@ export function PartTimeScene(): ReactElement {
   // Derived, so that a certificate is judged afresh when the program changes.
   const finding = program && assessLevel(book, program, evidence);
   const level = finding?.level ?? statedLevel;
-  const worker = useMemo(
-    () => program && {program, level, situation},
-    [program, level, situation],
-  );
+  const worker = program && {program, level, situation};
   const week = worker && weekFor(book, worker);
   const allowance = week && week[period];
   const bars = barsToWork(book, worker, stay, today);

@@ -1,4 +1,4 @@
-import {memo, ReactElement} from 'react';
+import {ReactElement} from 'react';
 import {Fold} from '../../components/fold';
 import {SwitchRow} from '../../components/switchRow';
 import {useWording} from '../../components/wording';
@@ -10,10 +10,7 @@ interface Props {
   onChange: (situation: Situation) => void;
 }
 
-export const SituationFold = memo(function SituationFold({
-  worker,
-  onChange,
-}: Props): ReactElement {
+export function SituationFold({worker, onChange}: Props): ReactElement {
   const {t} = useWording();
   const {extraWeekdayHours, minAttendancePercent, minGradeAverage} =
     bundledWorkRules().limits;
@@ -48,4 +45,4 @@ export const SituationFold = memo(function SituationFold({
       ))}
     </Fold>
   );
-});
+}

@@ -1,4 +1,4 @@
-import {ReactElement, useRef, useState} from 'react';
+import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
@@ -13,7 +13,12 @@ import {askForReminders} from '../../redux/reminderTasks';
 import {layout} from '../../styles/layout';
 import {LanguageChoices} from '../settings/languageChoices';
 import {StorageNotices} from '../shell/storageNotices';
-import {RefusalNote, StayFields, useStayForm} from '../stay_details/stayForm';
+import {
+  RefusalNote,
+  saveStayForm,
+  StayFields,
+  useStayForm,
+} from '../stay_details/stayForm';
 
 const STEP = {language: 1, dates: 2, reminders: 3};
 
@@ -41,29 +46,26 @@ export function SetupScene(): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
   const [step, setStep] = useState(STEP.language);
-  const skipping = useRef(false);
   const inBrowser = useTracker(
     state => state.reminders.permission === 'unsupported',
   );
   const finish = () => dispatch(editProfile({onboarded: true}));
-  const form = useStayForm(() =>
-    skipping.current ? finish() : setStep(STEP.reminders),
-  );
+  const form = useStayForm();
   const back = step === STEP.language ? undefined : () => setStep(step - 1);
   useHardwareBack(back);
 
   // Skipping passes through the form, so dates that were typed are kept.
-  function submitDates(thenFinish: boolean): void {
-    skipping.current = thenFinish;
-    void form.submitForm();
-  }
+  const skip = () => (form.dirty ? saveStayForm(form, finish) : finish());
 
   const mainButton = {
     [STEP.language]: {
       label: t('common.next'),
       onPress: () => setStep(STEP.dates),
     },
-    [STEP.dates]: {label: t('common.next'), onPress: () => submitDates(false)},
+    [STEP.dates]: {
+      label: t('common.next'),
+      onPress: () => saveStayForm(form, () => setStep(STEP.reminders)),
+    },
     [STEP.reminders]: inBrowser
       ? {label: t('setup.start'), onPress: finish}
       : {
@@ -82,7 +84,7 @@ export function SetupScene(): ReactElement {
           kind="plain"
           testID="setup-skip"
           label={t('setup.skip')}
-          onPress={form.dirty ? () => submitDates(true) : finish}
+          onPress={skip}
         />
       }
       footer={

@@ -13,19 +13,25 @@ import {ProgramChoices} from './programChoices';
 
 type StayForm = FormikProps<StayDetails>;
 
-/** Calls `onSaved` only once valid details are in storage. */
-export function useStayForm(onSaved: () => void): StayForm {
+export function useStayForm(): StayForm {
   const dispatch = useTrackerDispatch();
   const today = useTracker(selectToday);
   return useFormik<StayDetails>({
     initialValues: useTracker(selectStayDetails),
     validationSchema: () => stayDetailsRules(today),
-    async onSubmit(details) {
-      if (await dispatch(editProfile(details))) {
-        onSaved();
-      }
-    },
+    onSubmit: details => dispatch(editProfile(details)),
   });
+}
+
+/** Calls `onSaved` only once valid details are in storage. */
+export async function saveStayForm(
+  form: StayForm,
+  onSaved: () => void,
+): Promise<void> {
+  const stored: unknown = await form.submitForm();
+  if (stored === true) {
+    onSaved();
+  }
 }
 
 const DATE_TEST_IDS = {

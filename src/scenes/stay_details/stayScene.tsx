@@ -15,14 +15,14 @@ import {
 } from '../../redux/selectors';
 import {Page} from '../shell/page';
 import {ClearAllData} from './clearAllData';
-import {RefusalNote, StayFields, useStayForm} from './stayForm';
+import {RefusalNote, saveStayForm, StayFields, useStayForm} from './stayForm';
 
 export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
   const [outcome, setOutcome] = useState<'saved' | 'cleared' | null>(null);
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-  const form = useStayForm(() => setOutcome('saved'));
+  const form = useStayForm();
   const edited = useTracker(
     state => !shallowEqual(selectStayDetails(state), form.values),
   );
@@ -51,7 +51,7 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
           <Button
             testID="save-dates"
             label={t('common.save')}
-            onPress={form.submitForm}
+            onPress={() => saveStayForm(form, () => setOutcome('saved'))}
           />
         </ActionBar>
       }>

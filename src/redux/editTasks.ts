@@ -11,7 +11,11 @@ import {eraseStorage, whenSaved} from './storageTasks';
 /** Resolves to whether the change was stored. */
 export const editProfile =
   (changes: Partial<Profile>): Task<Promise<boolean>> =>
-  (dispatch, _, {clock}) => {
+  async (dispatch, getState, {clock}) => {
+    // A profile that has not loaded is never written.
+    if (getState().storage.groups.stay !== 'ready') {
+      return false;
+    }
     dispatch(
       tableEdits.profileEdited({
         ...changes,

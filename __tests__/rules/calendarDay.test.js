@@ -1,0 +1,65 @@
+import * as fc from 'fast-check';
+import {
+  dayAt,
+  isWeekend,
+  knownZone,
+  spellDay,
+  timeAt,
+} from '../../src/utils/calendarDay';
+import {forAll} from './forAll';
+import {
+  countDays,
+  firstMomentShowing,
+  stepDays,
+  TESTED_DAYS,
+  wallClock,
+  ZONES,
+} from './wallCalendar';
+
+const anyDay = fc.constantFrom(...TESTED_DAYS);
+
+describe.each(ZONES)('in %s', zone => {
+  test('today moves at local midnight', () => {
+    forAll({day: anyDay}, ({day}) => {
+      const midnight = firstMomentShowing(day, 0, 0, zone);
+      expect(dayAt(new Date(midnight - 1), zone)).toBe(stepDays(day, -1));
+      expect(dayAt(new Date(midnight), zone)).toBe(day);
+    });
+  });
+
+  test('an instant reads as the clock on the wall', () => {
+    const instant = fc.date({
+      min: new Date('2024-01-01'),
+      max: new Date('2030-12-31'),
+      noInvalidDate: true,
+    });
+    forAll({instant}, ({instant: at}) => {
+      expect(`${dayAt(at, zone)} ${timeAt(at, zone)}`).toBe(
+        wallClock(at, zone),
+      );
+    });
+  });
+});
+
+test('weekends are Saturdays and Sundays', () => {
+  const aMonday = '2024-01-01';
+  expect(TESTED_DAYS.filter(isWeekend)).toEqual(
+    TESTED_DAYS.filter(day => countDays(aMonday, day) % 7 >= 5),
+  );
+});
+
+test.each([
+  ['ko', '2027년 3월 4일(목)'],
+  ['en', 'Thu, 4 Mar 2027'],
+  ['zh-Hans', '2027年3月4日（周四）'],
+  ['zh-Hant', '2027年3月4日（週四）'],
+  ['vi', 'thứ năm, 4 tháng 3, 2027'],
+  ['ja', '2027年3月4日（木）'],
+])('a date in %s has its weekday and a marked month', (language, text) => {
+  expect(spellDay('2027-03-04', language)).toBe(text);
+});
+
+test('a bare offset is replaced by a named zone', () => {
+  expect(knownZone('Asia/Seoul')).toBe('Asia/Seoul');
+  expect(knownZone('GMT+09:00')).toBe(knownZone(null));
+});

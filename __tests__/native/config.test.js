@@ -1,0 +1,60 @@
+import {execFileSync} from 'node:child_process';
+import {LANGUAGES} from '../../src/models/language';
+
+const config = JSON.parse(
+  execFileSync(process.execPath, [
+    'scripts/expo.mjs',
+    'config',
+    '--type',
+    'introspect',
+    '--json',
+  ]),
+);
+const {android, ios} = config._internal.modResults;
+const {manifest} = android.manifest;
+const [application] = manifest.application;
+
+test('data stays out of backups and transfers', () => {
+  expect(application.$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/no_data_extraction',
+  });
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
+});
+
+test('there is no push entitlement', () => {
+  expect(ios.entitlements).not.toHaveProperty('aps-environment');
+});
+
+// Libraries add their own, such as for notifications, when Gradle merges manifests.
+test('permissions that are not needed are removed', () => {
+  const kept = manifest['uses-permission']
+    .filter(({$}) => $['tools:node'] !== 'remove')
+    .map(({$}) => $['android:name']);
+  expect(kept.sort()).toEqual([
+    'android.permission.INTERNET',
+    'android.permission.VIBRATE',
+  ]);
+});
+
+test('both platforms may ask for the dialer', () => {
+  expect(ios.infoPlist.LSApplicationQueriesSchemes).toContain('tel');
+  expect(
+    manifest.queries[0].intent.map(({data}) => data[0].$['android:scheme']),
+  ).toContain('tel');
+});
+
+test('the six languages are declared', () => {
+  expect(ios.infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+  expect(application.$['android:localeConfig']).toBe('@xml/locales_config');
+});
+
+test('remote updates are off', () => {
+  expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
+  expect(application['meta-data']).toContainEqual({
+    $: {
+      'android:name': 'expo.modules.updates.ENABLED',
+      'android:value': 'false',
+    },
+  });
+});

@@ -1,0 +1,34 @@
+import {expect} from '@playwright/test';
+import {
+  GUIDES,
+  LANGUAGES,
+  seed,
+  shown,
+  tap,
+  test,
+  wordingOf,
+} from './support.mjs';
+
+const MARKDOWN_MARK = /[*`|]|__|\]\(|^\s*(#|>|- )/m;
+
+for (const language of LANGUAGES) {
+  test(`every guide reads without Markdown marks in ${language}`, async ({
+    page,
+  }) => {
+    await seed(page, {language});
+    await page.goto('/guides');
+    for (const {id, body} of GUIDES) {
+      await tap(page, `guide-${id}`);
+      const guide = shown(page, 'guide-body');
+      const [, lastHeading] = [...body[language].matchAll(/^#+ (.+)$/gm)].at(
+        -1,
+      );
+      await expect(guide).toContainText(lastHeading);
+      expect(await guide.innerText(), id).not.toMatch(MARKDOWN_MARK);
+      await expect(shown(page, 'disclaimer')).toHaveText(
+        wordingOf(language).common.disclaimer,
+      );
+      await tap(page, 'back');
+    }
+  });
+}

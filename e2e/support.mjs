@@ -1,0 +1,171 @@
+import {expect, test as base} from '@playwright/test';
+import {readdirSync, readFileSync} from 'node:fs';
+
+export const LANGUAGES = ['en', 'ko', 'zh-Hans', 'zh-Hant', 'vi', 'ja'];
+
+const source = path => new URL(`../src/${path}`, import.meta.url);
+const readJson = path => JSON.parse(readFileSync(source(path), 'utf8'));
+const readFolder = path =>
+  readdirSync(source(path)).map(name => readJson(`${path}/${name}`));
+
+export const wordingOf = language => readJson(`locales/${language}.json`);
+export const GUIDES = readFolder('content/guides');
+export const PROCEDURES = readFolder('content/procedures');
+const CONTACTS = readJson('content/contacts.json');
+export const LINKS = readJson('content/links.json');
+
+/** Every test runs on 1 March 2025, at an hour when UTC is still on the day before. */
+const NOW = new Date('2025-03-01T08:00:00+09:00');
+
+export const STUDENT = {
+  entryDate: '2025-02-01',
+  expiryDate: '2025-06-09',
+  program: 'bachelor',
+};
+
+export const GRADES = {
+  gpaTerms: [{id: 'spring', name: 'Spring', scale: 4.5, createdAt: null}],
+  gpaCourses: [
+    {id: 'a', termId: 'spring', name: 'Korean', credits: 3, gradePoint: 4.5},
+  ],
+};
+
+/** Stores the tables once, so that a reload shows what the app itself saved. */
+export function seed(page, profile = {}, tables = {}) {
+  return page.addInitScript(
+    stored => {
+      if (!sessionStorage.getItem('seeded')) {
+        sessionStorage.setItem('seeded', 'yes');
+        for (const [name, rows] of Object.entries(stored)) {
+          localStorage.setItem(`v1:${name}`, JSON.stringify(rows));
+        }
+      }
+    },
+    {
+      ...tables,
+      profile: {
+        entryDate: null,
+        expiryDate: null,
+        registrationDoneDate: null,
+        program: null,
+        language: 'en',
+        reminderHour: 9,
+        reminderMinute: 0,
+        onboarded: true,
+        updatedAt: null,
+        ...profile,
+      },
+    },
+  );
+}
+
+export const test = base.extend({
+  /** Nothing leaves the app, and a test fails if something tried to or an error was logged. */
+  page: async ({page, context, baseURL}, run) => {
+    const outside = [];
+    const errors = [];
+    await context.route(
+      url => url.origin !== baseURL,
+      route => {
+        outside.push(route.request().url());
+        return route.abort();
+      },
+    );
+    await context.addInitScript(() => {
+      globalThis.openedSites = [];
+      globalThis.open = url => void globalThis.openedSites.push(url);
+    });
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        errors.push(`${message.text()} ${message.location().url}`);
+      }
+    });
+    await page.clock.setFixedTime(NOW);
+    await run(page);
+    expect(outside, 'requests outside the app').toEqual([]);
+    expect(errors, 'logged errors').toEqual([]);
+  },
+});
+
+/** Screens underneath stay in the document, so only what is shown counts. */
+export const shown = (page, testId) =>
+  page.getByTestId(testId).filter({visible: true});
+
+export async function tap(page, ...testIds) {
+  for (const testId of testIds) {
+    await shown(page, testId).click();
+  }
+}
+
+/** Each route, what shows once it is drawn, and what to do to unfold the rest. */
+const SCREENS = [
+  ['/', 'timeline'],
+  ['/stay', 'clear-data'],
+  ['/procedures', 'procedure-registration'],
+  ['/procedures', 'check-register', page => tap(page, 'show-checklist')],
+  ['/procedures/registration', 'toggle-done'],
+  [
+    '/part-time',
+    'offer-verdict',
+    async page => {
+      await tap(page, 'level-helper', 'certificate-topik');
+      await tap(page, 'level-met', 'work-situation');
+      await shown(page, 'offer-weekday').fill('30');
+    },
+  ],
+  ['/part-time/rules', 'table-graduate'],
+  ['/info', 'open-settings'],
+  [
+    '/gpa/convert',
+    'gpa-converted',
+    page => shown(page, 'gpa-value').fill('4.0'),
+  ],
+  ['/gpa/terms', 'term-spring'],
+  ['/gpa/terms/spring', 'course-1'],
+  ['/guides', 'guide-cards'],
+  ['/guides/job-seeker-to-work', 'guide-body'],
+  ['/contacts', `contact-${CONTACTS[0].id}`],
+  ['/links', 'link-hikorea'],
+  ['/links/hikorea', 'open-in-browser'],
+  ['/settings', 'reminder-time'],
+];
+
+/** What the browser's history buttons do; far quicker than loading the app again. */
+const changeAddress = (page, path) =>
+  page.evaluate(address => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
+export async function settle(page, testId) {
+  await expect(shown(page, testId)).toBeVisible();
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
+/** Goes through setup and then every route, calling `inspect` with the name of each. */
+export async function visitEveryScreen(page, language, inspect) {
+  await seed(page, {...STUDENT, language, onboarded: false}, GRADES);
+  await page.goto('/');
+  for (const step of [1, 2, 3]) {
+    await settle(page, 'setup-next');
+    await expect(page.getByRole('heading', {level: 1})).toHaveText(
+      wordingOf(language)
+        .setup.step.replace('{{step}}', step)
+        .replace('{{total}}', 3),
+    );
+    await inspect(`setup step ${step}`);
+    await tap(page, 'setup-next');
+  }
+  await settle(page, 'tab-home');
+  for (const [path, landmark, unfold] of SCREENS) {
+    await changeAddress(page, path);
+    await unfold?.(page);
+    await settle(page, landmark);
+    await inspect(`${path} (${landmark})`);
+  }
+}

@@ -1,0 +1,81 @@
+import {screen} from '@testing-library/react-native';
+import {phone} from '../support/fakePhone';
+import {
+  launchWith,
+  pendingTimes,
+  pickDate,
+  restart,
+  see,
+  seed,
+  stored,
+  tap,
+  type,
+} from '../support/student';
+
+test('unticking clears the registration date and brings its reminders back', async () => {
+  await launchWith(
+    {entryDate: '2026-12-07', registrationDoneDate: '2026-12-20'},
+    'procedures',
+  );
+  expect(phone.pending.size).toBe(0);
+  await tap('show-checklist', 'check-register');
+  expect(stored('profile').registrationDoneDate).toBeNull();
+  expect(see('due-register')).toHaveTextContent(/60 days left/);
+  expect(phone.pending.size).toBe(2);
+});
+
+test('emptying the registration date undoes the procedure', async () => {
+  seed('procedureStates', [
+    {procedureId: 'registration', done: true, doneAt: null},
+  ]);
+  await launchWith(
+    {entryDate: '2026-12-07', registrationDoneDate: '2026-12-20'},
+    'stay',
+  );
+  await tap('registration-date-clear', 'save-dates');
+  expect(see('registration-days')).toHaveTextContent('60 days left');
+});
+
+test('a done extension offers a new expiry, which clears the tick', async () => {
+  await launchWith({expiryDate: '2027-01-26'}, 'procedures/extension');
+  await tap('toggle-done');
+  expect(Object.keys(pendingTimes())).toEqual(['expiry-7']);
+  await tap('enter-new-expiry');
+  await pickDate('expiry-date', '2027-09-30');
+  await tap('save-dates', 'open-extension');
+  expect(see('toggle-done')).toHaveTextContent('Mark done');
+});
+
+test('a second move unticks the address report and keeps the note', async () => {
+  await launchWith({}, 'procedures');
+  await tap('show-checklist', 'edit-note-report-address');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(18);
+  expect(see('item-report-address')).toHaveTextContent(
+    /after registering.*no reminder/,
+  );
+  await type('note-report-address', '**Room** {{4}}');
+  await pickDate('move-in-date', '2026-12-01');
+  await tap('check-report-address');
+  expect(see('due-report-address')).not.toHaveStyle({color: '#cf0000'});
+  expect(see('phase-afterArrival')).toHaveTextContent(/1 of 5 done/);
+  await pickDate('move-in-date', '2027-01-04');
+  expect(see('due-report-address')).toHaveStyle({color: '#cf0000'});
+  await restart('procedures');
+  expect(see('procedure-address-report')).toHaveTextContent(
+    /19 Jan 2027 · 13 days left/,
+  );
+  await tap('show-checklist');
+  expect(see('check-report-address')).not.toBeChecked();
+  expect(screen.getByText('**Room** {{4}}')).toBeVisible();
+});
+
+test('a note past 500 characters is refused and stays in its field', async () => {
+  await launchWith({}, 'procedures');
+  await tap('show-checklist', 'edit-note-get-visa');
+  await type('note-get-visa', '가'.repeat(500));
+  await type('note-get-visa', '가'.repeat(503));
+  await tap('phase-beforeArrival', 'phase-beforeArrival');
+  expect(screen.getByText(/limit is 500 characters. Remove 3/)).toBeVisible();
+  expect(see('note-get-visa')).toHaveDisplayValue('가'.repeat(503));
+  expect(stored('checklistStates')[0].note).toHaveLength(500);
+});

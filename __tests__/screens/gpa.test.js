@@ -1,0 +1,84 @@
+import {screen} from '@testing-library/react-native';
+import {
+  launchWith,
+  restart,
+  see,
+  seed,
+  stored,
+  tap,
+  type,
+} from '../support/student';
+
+const TERM = {id: 'a', name: 'Spring', scale: 4.5, createdAt: null};
+
+const course = (id, credits, gradePoint) => ({
+  id,
+  termId: 'a',
+  name: '',
+  credits,
+  gradePoint,
+});
+
+function openTerm(courses) {
+  seed('gpaTerms', [TERM]);
+  seed('gpaCourses', courses);
+  return launchWith({}, 'gpa/terms/a');
+}
+
+test('the converter reads numbers as people type them', async () => {
+  await launchWith({}, 'gpa/convert');
+  for (const text of ['3,5', '３．５', '3。5', ' 3.5 ', '3.50']) {
+    await type('gpa-value', text);
+    expect(see('gpa-converted')).toHaveTextContent(/77\.78%/);
+  }
+  await type('gpa-value', '4.6');
+  expect(screen.getByText(/from 0 to 4\.5/)).toBeVisible();
+  expect(screen.getByText(/do not use it for applications/)).toBeVisible();
+});
+
+test('a GPA rounds half up, and a scale change flags what no longer fits', async () => {
+  await openTerm([course('1', 9, 4.5), course('2', 10, 4), course('3', 1, 4)]);
+  expect(see('term-gpa')).toHaveTextContent('4.23');
+  await tap('term-scale-4.3');
+  expect(see('course-1')).toHaveTextContent(/from 0 to 4\.3/);
+  expect(see('term-gpa')).toHaveTextContent('—');
+});
+
+test('a grade can be picked as a letter, and refused credits survive a restart', async () => {
+  await openTerm([course('1', 3, null)]);
+  expect(see('term-gpa')).toHaveTextContent('—');
+  await tap('pick-letter', 'letter-B+');
+  expect(see('term-gpa')).toHaveTextContent('3.50');
+  await type('course-credits', '11');
+  await restart('gpa/terms/a');
+  expect(see('course-credits')).toHaveDisplayValue('11');
+  expect(screen.getByText(/from 0\.5 to 10/)).toBeVisible();
+  await tap('delete-course');
+  expect(stored('gpaCourses')).toEqual([]);
+});
+
+test('a term is renamed within 60 characters, and deleted with its courses', async () => {
+  await openTerm([course('1', 3, 4)]);
+  await type('term-name', 'Fall');
+  await type('term-name', 'x'.repeat(61));
+  expect(screen.getByText(/limit is 60/)).toBeVisible();
+  expect(stored('gpaTerms')[0].name).toBe('Fall');
+  await tap('delete-term', 'confirm-delete-term');
+  expect([stored('gpaTerms'), stored('gpaCourses')]).toEqual([[], []]);
+});
+
+test('50 courses and 100 terms are the limits', async () => {
+  await openTerm(
+    Array.from({length: 50}, (_, index) => course(`${index}`, 3, 4)),
+  );
+  expect(screen.getByText('A term holds at most 50 courses.')).toBeVisible();
+  seed(
+    'gpaTerms',
+    Array.from({length: 100}, (_, index) => ({
+      ...TERM,
+      id: index ? `${index}` : 'a',
+    })),
+  );
+  await restart('gpa/terms');
+  expect(screen.getByText(/limit of 100 terms/)).toBeVisible();
+});

@@ -1,0 +1,175 @@
+import {screen, within} from '@testing-library/react-native';
+import {AccessibilityInfo, Linking, Platform} from 'react-native';
+import {phone} from '../support/fakePhone';
+import {
+  absent,
+  launchWith,
+  see,
+  stored,
+  tap,
+  type,
+  wait,
+} from '../support/student';
+
+const ASK = 'Check with your school';
+
+const open = (profile = {}) => launchWith(profile, 'part-time');
+
+async function offer(weekday, weekend) {
+  await type('offer-weekday', weekday);
+  await type('offer-weekend', weekend);
+}
+
+test.each([
+  ['language', 'met', ['20 hours a week', ASK, ASK]],
+  ['language', 'not-met', ['10 hours a week', ASK, ASK]],
+  ['bachelor', 'met', ['25 hours a week', 'Unlimited', 'Unlimited']],
+  [
+    'bachelor',
+    'not-met',
+    ['10 hours a week', '10 hours a week', '10 hours a week'],
+  ],
+  ['graduate', 'met', ['30 hours a week', 'Unlimited', 'Unlimited']],
+  [
+    'graduate',
+    'not-met',
+    ['15 hours a week', '15 hours a week', '15 hours a week'],
+  ],
+])('%s, level %s, in each period', async (program, level, answers) => {
+  await open();
+  await tap(`program-${program}`, `level-${level}`);
+  for (const [index, period] of [
+    'semesterWeekday',
+    'weekend',
+    'vacation',
+  ].entries()) {
+    await tap(`period-${period}`);
+    expect(see('work-result')).toHaveTextContent(answers[index]);
+    expect(
+      within(see('work-conditions')).getAllByText(/\w/)[1],
+    ).toHaveTextContent(/permit first/);
+  }
+  expect(stored('profile').program).toBeUndefined();
+});
+
+test('year 3 with TOPIK 3 has 10 in total', async () => {
+  await open({program: 'bachelor'});
+  await tap('level-helper', 'year-upperYears', 'certificate-topik', 'grade-3');
+  await offer('14', '8');
+  expect(see('level-not-met')).toBeChecked();
+  expect(see('week-semesterWeekday-weekend')).toHaveTextContent(
+    /together10 hours in total/,
+  );
+  expect(see('offer-verdict')).toHaveTextContent('12 hours over');
+  expect(see('level-finding')).toHaveTextContent(
+    /TOPIK 4: weekdays 25 hours a week; weekends: Unlimited/,
+  );
+});
+
+test('year 2 with TOPIK 3 is within, but not as a graduate', async () => {
+  await open({program: 'bachelor'});
+  await tap('level-helper', 'year-lowerYears', 'certificate-topik', 'grade-3');
+  await offer('24', '16');
+  expect(see('offer-verdict')).toHaveTextContent('Within the limit');
+  await tap('program-graduate');
+  expect(see('work-result')).toHaveTextContent('15 hours a week');
+});
+
+test('a graduate with the extra hours, then at thesis stage', async () => {
+  await open({program: 'graduate'});
+  await tap('level-met', 'work-situation', 'situation-extraHours');
+  await offer('35,5', '0');
+  expect(see('work-result')).toHaveTextContent('35 hours a week');
+  expect(see('offer-verdict')).toHaveTextContent('0.5 hours over');
+  await tap('situation-thesisStage', 'period-vacation');
+  await offer('２５', '10');
+  expect(see('work-result')).toHaveTextContent('30 hours a week');
+  expect(see('offer-verdict')).toHaveTextContent('5 hours over');
+});
+
+test('a language student waits through entry + 6 months', async () => {
+  jest.setSystemTime(new Date('2027-09-01T23:59:30+09:00'));
+  await open({program: 'language', entryDate: '2027-03-01'});
+  await tap('level-met');
+  await offer('1', '');
+  expect(see('work-answer')).toHaveTextContent(
+    /Not permitted.*through Wed, 1 Sep 2027.*20 hours a week/,
+  );
+  expect(see('offer-verdict')).toHaveTextContent('Not permitted');
+  await wait(31_000);
+  expect(see('work-result')).toHaveTextContent('20 hours a week');
+});
+
+test('a language student’s weekend is not covered', async () => {
+  await open({program: 'language'});
+  await tap('level-met');
+  expect(see('work-conditions')).toHaveTextContent(
+    /No work in the first 6 months/,
+  );
+  await offer('15', '4');
+  expect(see('offer-verdict')).toHaveTextContent(ASK);
+  expect(see('offer-result')).toHaveTextContent(
+    /Weekdays, 15 h: fitsWeekend, 4 h: Check/,
+  );
+  await offer('22', '4');
+  expect(see('offer-verdict')).toHaveTextContent('At least 2 hours over');
+});
+
+test('"Not sure" is the default, and gives a Korean question and 1345', async () => {
+  await open({program: 'bachelor'});
+  await offer('1', '1');
+  expect(see('work-result')).toHaveTextContent(ASK);
+  expect(see('offer-verdict')).toHaveTextContent(ASK);
+  await tap('copy-question', 'call-1345');
+  expect(phone.clipboard).toMatch(/^[^a-z]*시간[^a-z]*$/);
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:1345');
+});
+
+test.each([
+  ['bachelor', 'lowGrades'],
+  ['bachelor', 'pastRegularPeriod'],
+  ['language', 'lowAttendance'],
+])('%s with %s may not work', async (program, situation) => {
+  await open({program});
+  await tap('level-met', 'work-situation', `situation-${situation}`);
+  expect(see('work-result')).toHaveTextContent('Not permitted');
+});
+
+test('an expired stay bars work', async () => {
+  await open({program: 'graduate', expiryDate: '2027-01-05'});
+  expect(see('work-answer')).toHaveTextContent(
+    /Not permittedYour stay has expired/,
+  );
+});
+
+test('bad hours name their cause and give no verdict', async () => {
+  await open({program: 'graduate'});
+  for (const [text, cause] of [
+    ['-1', /negative/],
+    ['ten', /not a number/],
+    ['49', /only 48 hours/],
+  ]) {
+    await offer('5', text);
+    expect(screen.getByText(cause)).toBeVisible();
+    expect(absent('offer-verdict')).toBe(true);
+  }
+  await offer(' ', '');
+  expect(absent('offer-verdict')).toBe(true);
+});
+
+test('the answer is announced, and the notice leads to the rules and the permit', async () => {
+  await open({program: 'graduate'});
+  await tap('level-met');
+  expect(see('work-answer')).toHaveProp('aria-live', 'polite');
+  const spoken =
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.some(
+      ([text]) => text.startsWith('30 hours'),
+    );
+  expect(spoken).toBe(Platform.OS === 'ios');
+  await tap('open-work-rules');
+  expect(see('table-bachelor')).toHaveTextContent(
+    /25 hours.*10 hours in total/,
+  );
+  await tap('open-work-permit');
+  expect(see('procedure-detail')).toHaveTextContent(/Part-time work permit/);
+});

@@ -1,0 +1,127 @@
+// What a student does with the whole app, and what the phone does around them.
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState, Linking, Platform} from 'react-native';
+import App from '../../App';
+import {phone} from './fakePhone';
+
+export const DENIED = {status: 'denied', granted: false, canAskAgain: false};
+export const GRANTED = {status: 'granted', granted: true, canAskAgain: true};
+export const NEVER_ASKED = {
+  status: Platform.OS === 'android' ? 'denied' : 'undetermined',
+  granted: false,
+  canAskAgain: true,
+};
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  jest.useFakeTimers({now: new Date('2027-01-06T08:00:00+09:00')});
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return {remove: () => appStateListeners.delete(listener)};
+  });
+  Linking.openURL.mockReset().mockResolvedValue(true);
+  Linking.canOpenURL.mockReset().mockResolvedValue(true);
+  Linking.openSettings.mockClear();
+});
+
+export const wait = (ms = 20) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export const stored = table =>
+  JSON.parse(phone.storage.get(`v1:${table}`) ?? 'null');
+
+export const seed = (table, value) =>
+  phone.storage.set(`v1:${table}`, JSON.stringify(value));
+
+export async function launch(route) {
+  Linking.getInitialURL.mockResolvedValue(
+    route ? `staytracker://${route}` : null,
+  );
+  render(<App />);
+  await wait();
+  await wait();
+}
+
+export function launchWith(profile, route) {
+  seed('profile', {language: 'en', onboarded: true, ...profile});
+  return launch(route);
+}
+
+export function restart(route) {
+  screen.unmount();
+  return launch(route);
+}
+
+export const see = id => screen.getByTestId(id);
+
+export const absent = id => screen.queryByTestId(id) === null;
+
+/** Taps each in turn: a test ID, or an element. */
+export async function tap(...targets) {
+  for (const target of targets) {
+    fireEvent.press(typeof target === 'string' ? see(target) : target);
+    await wait();
+  }
+}
+
+export const tapText = text => tap(screen.getByText(text));
+
+export async function type(target, text) {
+  fireEvent.changeText(typeof target === 'string' ? see(target) : target, text);
+  await wait();
+}
+
+export async function comeBack() {
+  act(() => appStateListeners.forEach(listener => listener('active')));
+  await wait();
+}
+
+export async function tapReminder(procedureId) {
+  phone.lastTap = {notification: {request: {content: {data: {procedureId}}}}};
+  act(() => phone.tapListeners.forEach(listener => listener(phone.lastTap)));
+  await wait();
+}
+
+/** Opens a picker and accepts `instant`; null accepts what it already shows. */
+export async function pickInstant(id, instant) {
+  await tap(id);
+  if (Platform.OS === 'android') {
+    act(() =>
+      phone.androidPicker.onValueChange(
+        {},
+        instant ?? phone.androidPicker.value,
+      ),
+    );
+    await wait();
+    return;
+  }
+  if (instant) {
+    fireEvent(
+      screen.UNSAFE_getByType('DateTimePicker'),
+      'valueChange',
+      {},
+      instant,
+    );
+  }
+  await tap('accept-picked');
+}
+
+/** At 08:00 in Seoul, when the date in UTC is still the day before. */
+export const pickDate = (id, day) =>
+  pickInstant(id, new Date(`${day}T08:00:00+09:00`));
+
+export const pendingTimes = () =>
+  Object.fromEntries(
+    [...phone.pending].map(([id, {trigger}]) => [
+      id,
+      trigger.date.toISOString(),
+    ]),
+  );
+
+export function failWrites() {
+  phone.beforeCall = async operation => {
+    if (operation === 'write') {
+      throw new Error('disk full');
+    }
+  };
+}

@@ -34,9 +34,9 @@ function checkRow<Row extends object>(
   const fallback: Record<string, unknown> = defaults;
   const given: Record<string, unknown> = {...defaults, ...raw};
   const row: Record<string, unknown> = {};
-  let damaged = Object.keys(raw).some(
-    key => !Object.hasOwn(schema.fields, key),
-  );
+  const keys = Object.keys(raw);
+  let damaged =
+    keys.length === 0 || keys.some(key => !Object.hasOwn(schema.fields, key));
   for (const [key, field] of Object.entries(schema.fields)) {
     if ((field as Schema).isValidSync(given[key], {strict: true})) {
       row[key] = given[key];

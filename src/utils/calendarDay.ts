@@ -33,7 +33,7 @@ export const isCalendarDay = (text: string): boolean =>
   onCalendar(text).isValid();
 
 export const isInstant = (text: string): boolean =>
-  !Number.isNaN(Date.parse(text));
+  moment.utc(text, moment.ISO_8601, true).isValid();
 
 export const addDays = (day: CalendarDay, days: number): CalendarDay =>
   onCalendar(day).add(days, 'days').format(DAY_FORMAT);

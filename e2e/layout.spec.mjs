@@ -82,10 +82,6 @@ for (const language of LANGUAGES) {
     test(`text fits and targets are 48 px in ${language} at ${size}`, async ({
       page,
     }) => {
-      test.fixme(
-        language === 'en' && size === '100%',
-        '"Prepare extension" runs out of the status chip on Home.',
-      );
       await page.addInitScript(setRootFontSize, size);
       const faults = [];
       await visitEveryScreen(page, language, async screen => {

@@ -1,8 +1,11 @@
 import {
+  BottomTabBar,
+  BottomTabBarProps,
   BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import {ReactElement} from 'react';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, IconName} from '../components/icon';
 import {useWording} from '../components/wording';
@@ -33,6 +36,12 @@ const tabOptions = (
   ),
 });
 
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <View role="navigation">
+    <BottomTabBar {...props} />
+  </View>
+);
+
 export function MainTabs(): ReactElement {
   const {t, language} = useWording();
   const {palette} = useTheme();
@@ -40,6 +49,7 @@ export function MainTabs(): ReactElement {
   return (
     <Tab.Navigator
       screenLayout={guardScene}
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.ink.blue,

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
 import {CallButton} from '../../components/callButton';
@@ -21,6 +21,8 @@ import {STATUS_LOOKS, StatusChip} from './statusChip';
 import {Timeline} from './timeline';
 
 const FULL_RING_DAYS = 365;
+// Below this width the status no longer fits beside the ring.
+const NARROWEST_ROW = 350;
 
 function DaysRing({
   daysLeft,
@@ -57,18 +59,19 @@ function DaysRing({
 export function ExpiryCard({countdown}: {countdown: Countdown}): ReactElement {
   const {t, spell} = useWording();
   const {largeText} = useTheme();
+  const stacked = useWindowDimensions().width < NARROWEST_ROW || largeText;
   const navigation = useNavigation();
   const today = useTracker(selectToday);
   const status = stayStatus(countdown.date, today);
   return (
     <RowsCard>
       <View style={layout.cardBody}>
-        <View style={largeText ? layout.centered : layout.row}>
+        <View style={stacked ? layout.centered : layout.row}>
           <DaysRing
             daysLeft={countdown.daysLeft}
             accent={STATUS_LOOKS[status].accent}
           />
-          <View style={[styles.facts, largeText ? layout.column : layout.fill]}>
+          <View style={[styles.facts, stacked ? layout.column : layout.fill]}>
             <StatusChip status={status} />
             <View>
               <Txt variant="caption" ink="muted">

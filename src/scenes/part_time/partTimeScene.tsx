@@ -1,53 +1,35 @@
-import {ReactElement, useState} from 'react';
+import {ReactElement, useCallback, useDeferredValue, useState} from 'react';
 import {BelowTheFold} from '../../components/belowTheFold';
-import {Bullets} from '../../components/bullets';
-import {Card} from '../../components/card';
 import {useWording} from '../../components/wording';
-import {Program} from '../../models/profile';
-import {Period} from '../../models/workRule';
 import {useTracker} from '../../redux/hooks';
 import {selectStayDetails, selectToday} from '../../redux/selectors';
-import {bundledWorkRules} from '../../repositories/content';
-import {assessLevel, NO_EVIDENCE} from '../../rules/koreanLevel';
-import {barsToWork} from '../../rules/workBars';
-import {conditionsFor} from '../../rules/workConditions';
-import {LevelAnswer, NO_SITUATION, weekFor} from '../../rules/workHours';
+import {NO_EVIDENCE} from '../../rules/koreanLevel';
 import {useTheme} from '../../styles/theme';
 import {Page} from '../shell/page';
-import {AskSchool} from './askSchool';
-import {LevelHelper} from './levelHelper';
-import {OfferCheck} from './offerCheck';
-import {SituationFold} from './situationFold';
-import {WeekCard} from './weekPicture';
 import {WorkAnswer} from './workAnswer';
+import {FIRST_ANSWERS, WorkAnswers, workOutcome} from './calculatorState';
+import {WorkDetails} from './workDetails';
 import {WorkNotice} from './workNotice';
 import {WorkQuestions} from './workQuestions';
-import {describeCondition} from './workWording';
 
 const ANSWER_INDEX = 1;
 
 export function PartTimeScene(): ReactElement {
-  const wording = useWording();
-  const {t} = wording;
+  const {t} = useWording();
   const {largeText} = useTheme();
-  const book = bundledWorkRules();
-  const stay = useTracker(selectStayDetails);
-  const today = useTracker(selectToday);
-  const [chosenProgram, setProgram] = useState<Program | null>(null);
-  const [statedLevel, setStatedLevel] = useState<LevelAnswer>('unsure');
-  const [evidence, setEvidence] = useState(NO_EVIDENCE);
-  const [period, setPeriod] = useState<Period>('semesterWeekday');
-  const [situation, setSituation] = useState(NO_SITUATION);
-
-  const program = chosenProgram ?? stay.program;
-  // Derived, so that a certificate is judged afresh when the program changes.
-  const finding = program && assessLevel(book, program, evidence);
-  const level = finding?.level ?? statedLevel;
-  const worker = program && {program, level, situation};
-  const week = worker && weekFor(book, worker);
-  const allowance = week && week[period];
-  const bars = barsToWork(book, worker, stay, today);
-
+  const [answers, setAnswers] = useState(FIRST_ANSWERS);
+  const change = useCallback(
+    (changes: Partial<WorkAnswers>) =>
+      setAnswers(current => ({...current, ...changes})),
+    [],
+  );
+  // The headline answers a tap at once; the cards under it follow a moment later.
+  const settledAnswers = useDeferredValue(answers);
+  const {worker, week, bars} = workOutcome(
+    answers,
+    useTracker(selectStayDetails),
+    useTracker(selectToday),
+  );
   return (
     <Page
       aboveTabs
@@ -55,56 +37,25 @@ export function PartTimeScene(): ReactElement {
       stickyIndex={largeText ? undefined : ANSWER_INDEX}
       footer={
         <WorkNotice
-          source={program === 'language' ? 'universities' : 'ministry'}
+          source={worker?.program === 'language' ? 'universities' : 'ministry'}
         />
       }>
       <WorkQuestions
-        program={program}
-        level={level}
-        period={period}
-        onProgram={setProgram}
-        onLevel={stated => {
-          setStatedLevel(stated);
-          setEvidence(NO_EVIDENCE);
-        }}
-        onPeriod={setPeriod}
+        program={worker?.program ?? null}
+        level={worker?.level ?? answers.level}
+        period={answers.period}
+        onProgram={program => change({program})}
+        onLevel={level => change({level, evidence: NO_EVIDENCE})}
+        onPeriod={period => change({period})}
       />
-      <WorkAnswer allowance={allowance} period={period} bars={bars} />
-      {worker && week && allowance && (
-        <BelowTheFold>
-          <LevelHelper
-            worker={worker}
-            evidence={evidence}
-            finding={finding}
-            onChange={changed => {
-              setEvidence(changed);
-              setStatedLevel('unsure');
-            }}
-          />
-          {allowance.kind === 'unknown' && (
-            <AskSchool
-              program={worker.program}
-              period={period}
-              reason={allowance.reason}
-            />
-          )}
-          <SituationFold worker={worker} onChange={setSituation} />
-          {level !== 'unsure' && (
-            <WeekCard week={week} barred={bars.length > 0} />
-          )}
-          <OfferCheck week={week} period={period} bars={bars} />
-          <Card
-            testID="work-conditions"
-            title={t('work.conditions')}
-            icon="file-document-outline">
-            <Bullets
-              items={conditionsFor(worker, allowance, stay).map(id =>
-                describeCondition(id, wording),
-              )}
-            />
-          </Card>
-        </BelowTheFold>
-      )}
+      <WorkAnswer
+        allowance={week && week[answers.period]}
+        period={answers.period}
+        bars={bars}
+      />
+      <BelowTheFold>
+        <WorkDetails answers={settledAnswers} onChange={change} />
+      </BelowTheFold>
     </Page>
   );
 }

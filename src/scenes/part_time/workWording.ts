@@ -3,7 +3,7 @@ import {Wording} from '../../components/wording';
 import {ConditionId, Period, RequiredLevel} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
 import {WorkBar} from '../../rules/workBars';
-import {Allowance} from '../../rules/workHours';
+import {Allowance, isSharedTotal} from '../../rules/workHours';
 import {i18n} from '../../managers/translator';
 
 export function describeAllowance(allowance: Allowance, t: TFunction): string {
@@ -24,8 +24,7 @@ export function explainAllowance(
   if (allowance.kind === 'notPermitted') {
     return t('work.why.notPermitted');
   }
-  const shared = allowance.kind === 'hours' && allowance.sharedTotal;
-  return t(`work.scope.${shared ? 'sharedTotal' : period}`);
+  return t(`work.scope.${isSharedTotal(allowance) ? 'sharedTotal' : period}`);
 }
 
 export function describeBar(bar: WorkBar, {t, spell}: Wording): string {

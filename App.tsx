@@ -1,6 +1,6 @@
 import {StatusBar} from 'expo-status-bar';
 import {ReactElement, useEffect, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import GestureHandlerRootView from 'react-native-gesture-handler/src/components/GestureHandlerRootView';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -10,7 +10,8 @@ import {deviceClock} from './src/managers/clock';
 import {deviceLanguage} from './src/managers/deviceLanguage';
 import {createDeviceScheduler} from './src/managers/deviceScheduler';
 import {Root} from './src/navigation/root';
-import {followDevice, openStoredData} from './src/redux/lifecycle';
+import {followDevice} from './src/redux/lifecycle';
+import {loadGroup} from './src/redux/storageTasks';
 import {createTrackerStore} from './src/redux/store';
 import {ThemeProvider} from './src/styles/theme';
 
@@ -22,7 +23,7 @@ export default function App(): ReactElement {
     ),
   );
   useEffect(() => {
-    void store.dispatch(openStoredData());
+    void store.dispatch(loadGroup('stay'));
     return store.dispatch(followDevice());
   }, [store]);
   return (

@@ -1,5 +1,4 @@
-import {getCalendars} from 'expo-localization';
-import {knownZone} from '../utils/calendarDay';
+import {deviceZone} from './deviceZone';
 
 export interface Clock {
   now(): Date;
@@ -8,6 +7,5 @@ export interface Clock {
 
 export const deviceClock: Clock = {
   now: () => new Date(),
-  // Asked of the system each time: Hermes keeps the old zone after a flight.
-  zone: () => knownZone(getCalendars()[0].timeZone),
+  zone: deviceZone,
 };

@@ -1,9 +1,11 @@
 import {ReactElement, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
+import {BelowTheFold} from '../components/belowTheFold';
 import {ToastHost} from '../components/toastHost';
 import {useWording, WordingProvider} from '../components/wording';
 import {describeDocument} from '../managers/documentLanguage';
-import {useTracker} from '../redux/hooks';
+import {useTracker, useTrackerDispatch} from '../redux/hooks';
+import {openStoredData} from '../redux/lifecycle';
 import {selectLanguage, selectProfile} from '../redux/selectors';
 import {SetupScene} from '../scenes/setup/setupScene';
 import {CrashNotice} from '../scenes/shell/crashGuard';
@@ -12,31 +14,44 @@ import {useBundledFonts} from '../styles/fonts';
 import {Navigator} from './navigator';
 
 /** The navigator mounts last, so a link or a tap waits until there is data to show. */
-function CurrentStage(): ReactElement | null {
+function CurrentStage(): ReactElement {
   const {t, language} = useWording();
-  const fontsReady = useBundledFonts();
-  const stay = useTracker(state => state.storage.groups.stay);
+  const readable = useTracker(state => state.storage.groups.stay === 'ready');
   const onboarded = useTracker(state => selectProfile(state).onboarded);
   useEffect(() => describeDocument(language, t('appName')), [language, t]);
-  if (!fontsReady || stay === 'loading') {
-    return null;
-  }
-  if (stay === 'unreadable') {
+  if (!readable) {
     return <UnreadableScene />;
   }
   return onboarded ? <Navigator /> : <SetupScene />;
 }
 
-export function Root(): ReactElement {
+/** All that the countdown can do without: toasts, reminders and the other tables. */
+function RestOfLaunch(): ReactElement {
+  const dispatch = useTrackerDispatch();
+  useEffect(() => {
+    void dispatch(openStoredData());
+  }, [dispatch]);
+  return <ToastHost />;
+}
+
+export function Root(): ReactElement | null {
+  const language = useTracker(selectLanguage);
+  const loading = useTracker(state => state.storage.groups.stay === 'loading');
+  const fontsReady = useBundledFonts();
+  if (loading || !fontsReady) {
+    return null;
+  }
   return (
-    <WordingProvider language={useTracker(selectLanguage)}>
+    <WordingProvider language={language}>
       <ErrorBoundary
         fallbackRender={({resetErrorBoundary}) => (
           <CrashNotice onRetry={resetErrorBoundary} />
         )}>
         <CurrentStage />
       </ErrorBoundary>
-      <ToastHost />
+      <BelowTheFold>
+        <RestOfLaunch />
+      </BelowTheFold>
     </WordingProvider>
   );
 }

@@ -1,5 +1,4 @@
 import {AppState} from 'react-native';
-import {pause} from '../utils/pause';
 import {clockRead, readClock} from './reducers/timeSlice';
 import {rebuildReminders} from './reminderTasks';
 import {Task} from './state';
@@ -7,10 +6,9 @@ import {loadGroup, saveChanges} from './storageTasks';
 
 const MINUTE = 60_000;
 
-/** Loads what the countdown needs, lets it paint, then does the rest. Also serves as Retry. */
+/** Loads whatever has not loaded, and rebuilds the reminders. Also serves as Retry. */
 export const openStoredData = (): Task<Promise<void>> => async dispatch => {
   await dispatch(loadGroup('stay'));
-  await pause();
   await Promise.all([
     dispatch(rebuildReminders()),
     dispatch(loadGroup('checklist')),

@@ -1,9 +1,5 @@
-import moment from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
-import 'moment/locale/ja';
-import 'moment/locale/ko';
-import 'moment/locale/vi';
-import 'moment/locale/zh-cn';
-import 'moment/locale/zh-tw';
+import moment from 'moment';
+import zoned from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import type {Language} from '../models/language';
 
 /** `YYYY-MM-DD`. Such strings compare in calendar order. */
@@ -12,22 +8,29 @@ export type CalendarDay = string;
 /** `HH:mm`. */
 export type TimeOfDay = string;
 
+/** Stands for the JavaScript engine's own zone, in place of a zone's name. */
+export const ENGINE_ZONE = 'engine';
+
 const DAY_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
 
 // Each spells the month or marks it, so that it cannot be read as the day.
-const SPOKEN_FORMATS: Record<Language, [locale: string, format: string]> = {
-  ko: ['ko', 'YYYY년 M월 D일(ddd)'],
-  en: ['en', 'ddd, D MMM YYYY'],
-  'zh-Hans': ['zh-cn', 'YYYY年M月D日（ddd）'],
-  'zh-Hant': ['zh-tw', 'YYYY年M月D日（ddd）'],
-  vi: ['vi', 'dddd, D [tháng] M, YYYY'],
-  ja: ['ja', 'YYYY年M月D日（ddd）'],
+// `@` stands for the weekday, and the weekdays start on Sunday.
+const SPOKEN_FORMATS: Record<Language, [format: string, weekdays: string]> = {
+  ko: ['YYYY년 M월 D일(@)', '일,월,화,수,목,금,토'],
+  en: ['@, D MMM YYYY', 'Sun,Mon,Tue,Wed,Thu,Fri,Sat'],
+  'zh-Hans': ['YYYY年M月D日（周@）', '日,一,二,三,四,五,六'],
+  'zh-Hant': ['YYYY年M月D日（週@）', '日,一,二,三,四,五,六'],
+  vi: [
+    '@, D [tháng] M, YYYY',
+    'chủ nhật,thứ hai,thứ ba,thứ tư,thứ năm,thứ sáu,thứ bảy',
+  ],
+  ja: ['YYYY年M月D日（@）', '日,月,火,水,木,金,土'],
 };
 
 // UTC has no skipped midnights, so day arithmetic there is exact.
 const onCalendar = (day: CalendarDay) =>
-  moment.utc(day, DAY_FORMAT, 'en', true);
+  moment.utc(day, DAY_FORMAT, true);
 
 export const isCalendarDay = (text: string): boolean =>
   onCalendar(text).isValid();
@@ -48,30 +51,34 @@ export const daysBetween = (from: CalendarDay, to: CalendarDay): number =>
 export const isWeekend = (day: CalendarDay): boolean =>
   onCalendar(day).isoWeekday() >= 6;
 
+const inZone = (time: Date | string, zone: string) =>
+  zone === ENGINE_ZONE ? moment(time) : zoned.tz(time, zone);
+
 export const dayAt = (instant: Date | string, zone: string): CalendarDay =>
-  moment.tz(new Date(instant), zone).format(DAY_FORMAT);
+  inZone(new Date(instant), zone).format(DAY_FORMAT);
 
 export const timeAt = (instant: Date | string, zone: string): TimeOfDay =>
-  moment.tz(new Date(instant), zone).format(TIME_FORMAT);
+  inZone(new Date(instant), zone).format(TIME_FORMAT);
 
 export const instantAt = (
   day: CalendarDay,
   time: TimeOfDay,
   zone: string,
 ): Date =>
-  moment.tz(`${day} ${time}`, `${DAY_FORMAT} ${TIME_FORMAT}`, zone).toDate();
+  inZone(`${day}T${time}`, zone).toDate();
 
 export const timeOfDay = (hour: number, minute: number): TimeOfDay =>
   [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
 
 export function spellDay(day: CalendarDay, language: Language): string {
-  const [locale, format] = SPOKEN_FORMATS[language];
-  return onCalendar(day).locale(locale).format(format);
+  const [format, weekdays] = SPOKEN_FORMATS[language];
+  const date = onCalendar(day);
+  return date.format(format).replace('@', weekdays.split(',')[date.day()] ?? '');
 }
 
 /** Android may report a bare offset such as `GMT+09:00`, which names no zone. */
 export const knownZone = (reported: string | null): string =>
-  reported && moment.tz.zone(reported) ? reported : moment.tz.guess(true);
+  reported && zoned.tz.zone(reported) ? reported : zoned.tz.guess(true);
 
 export function readTimeOfDay(
   text: string | null,

@@ -1,0 +1,9 @@
+// These packages type only their roots, which would bundle much that is not used.
+
+declare module 'react-native-progress/Circle' {
+  export {Circle as default} from 'react-native-progress';
+}
+
+declare module 'react-native-gesture-handler/src/components/GestureHandlerRootView' {
+  export {GestureHandlerRootView as default} from 'react-native-gesture-handler';
+}

@@ -1,6 +1,6 @@
 import {StatusBar} from 'expo-status-bar';
 import {ReactElement, useEffect, useState} from 'react';
-import GestureHandlerRootView from 'react-native-gesture-handler/src/components/GestureHandlerRootView';
+import GestureHandlerRootView from 'react-native-gesture-handler/lib/module/components/GestureHandlerRootView';
 import {
   initialWindowMetrics,
   SafeAreaProvider,

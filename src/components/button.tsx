@@ -8,7 +8,7 @@ import {Txt} from './txt';
 
 type Kind = 'primary' | 'secondary' | 'plain' | 'destructive';
 
-interface Props {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   kind?: Kind;
@@ -32,7 +32,7 @@ export function Button({
   icon,
   spokenLabel,
   testID,
-}: Props): ReactElement {
+}: ButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable

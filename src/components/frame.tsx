@@ -1,4 +1,4 @@
-import {ReactElement, ReactNode} from 'react';
+import {memo, ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, Platform, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../styles/layout';
@@ -21,53 +21,66 @@ export interface FrameProps {
   children: ReactNode;
 }
 
-/** Title bar, safe areas and room for the keyboard. The title wraps, which a native header's cannot. */
-export function Frame({
+/** The title wraps, which a native header's cannot. */
+const TitleBar = memo(function TitleBar({
   title,
   onBack,
   action,
+}: Pick<FrameProps, 'title' | 'onBack' | 'action'>): ReactElement {
+  const styles = useStyles();
+  const {t} = useWording();
+  const {largeText} = useTheme();
+  const {top, left, right} = useSafeAreaInsets();
+  return (
+    <View
+      testID="title-bar"
+      style={[
+        styles.bar,
+        {paddingTop: top, paddingLeft: left, paddingRight: right},
+      ]}>
+      <View style={[layout.column, styles.barContent]}>
+        {onBack && (
+          <IconButton
+            icon="arrow-left"
+            ink="text"
+            testID="back"
+            label={t('common.back')}
+            onPress={onBack}
+          />
+        )}
+        <Txt
+          variant={largeText ? 'label' : onBack ? 'heading' : 'title'}
+          role="heading"
+          aria-level={1}
+          fill
+          style={[styles.title, !onBack && styles.indented]}>
+          {title}
+        </Txt>
+        {action}
+      </View>
+    </View>
+  );
+});
+
+/** Title bar, safe areas and room for the keyboard. */
+export function Frame({
   aboveTabs,
   footer,
   testID,
   children,
+  ...bar
 }: FrameProps): ReactElement {
   const styles = useStyles();
-  const {t} = useWording();
-  const {largeText} = useTheme();
-  const {top, bottom, left, right} = useSafeAreaInsets();
+  const {bottom, left, right} = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       testID={testID}
       role="main"
       style={styles.page}>
+      <TitleBar {...bar} />
       <View
-        style={[
-          styles.bar,
-          {paddingTop: top, paddingLeft: left, paddingRight: right},
-        ]}>
-        <View style={[layout.column, styles.barContent]}>
-          {onBack && (
-            <IconButton
-              icon="arrow-left"
-              ink="text"
-              testID="back"
-              label={t('common.back')}
-              onPress={onBack}
-            />
-          )}
-          <Txt
-            variant={largeText ? 'label' : onBack ? 'heading' : 'title'}
-            role="heading"
-            aria-level={1}
-            fill
-            style={[styles.title, !onBack && styles.indented]}>
-            {title}
-          </Txt>
-          {action}
-        </View>
-      </View>
-      <View
+        testID="page-body"
         style={[
           layout.fill,
           {

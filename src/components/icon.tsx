@@ -1,6 +1,7 @@
 import {ReactElement} from 'react';
-import {StyleSheet, Text} from 'react-native';
+import {Text} from 'react-native';
 import glyphs from '../assets/icons.json';
+import {madeOnce} from '../styles/madeOnce';
 import {Ink} from '../styles/palette';
 import {SIZE} from '../styles/sizes';
 import {useTheme} from '../styles/theme';
@@ -19,30 +20,20 @@ export function Icon({
   ink = 'blue',
   size = SIZE.icon,
 }: Props): ReactElement {
-  const {palette} = useTheme();
+  const color = useTheme().palette.ink[ink];
+  const style = madeOnce(`icon ${color} ${size}`, () => ({
+    color,
+    fontFamily: 'Icons',
+    fontSize: size,
+    lineHeight: size,
+    width: size,
+    userSelect: 'none',
+    includeFontPadding: false,
+    flexShrink: 0,
+  }));
   return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      style={[
-        styles.glyph,
-        {
-          color: palette.ink[ink],
-          fontSize: size,
-          lineHeight: size,
-          width: size,
-        },
-      ]}>
+    <Text aria-hidden allowFontScaling={false} style={style}>
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  glyph: {
-    fontFamily: 'Icons',
-    userSelect: 'none',
-    includeFontPadding: false,
-    flexShrink: 0,
-  },
-});

@@ -6,6 +6,7 @@ import Markdown, {RenderRules} from 'react-native-markdown-display';
 import {textStyle} from '../styles/textStyles';
 import {useTheme} from '../styles/theme';
 import {typeface} from '../styles/typeface';
+import {FirstScreenful} from './belowTheFold';
 import {useWording} from './wording';
 
 // Only what guides use, so no link or image can reach the network. Without the
@@ -13,6 +14,11 @@ import {useWording} from './wording';
 const parser = MarkdownIt('zero')
   .enable(['heading', 'list', 'emphasis'])
   .use(cjkFriendly);
+
+export const loadMarkdownLibraries = (): unknown => [
+  Markdown,
+  parser.parse('## A\n\n- **B**', {}),
+];
 
 const HEADING_RULE: RenderRules = {
   heading2: (node, children) => (
@@ -43,9 +49,19 @@ export function MarkdownText({source}: {source: string}): ReactElement {
     [language, palette],
   );
   return (
-    <Markdown markdownit={parser} rules={HEADING_RULE} style={style}>
-      {source}
-    </Markdown>
+    <View>
+      <FirstScreenful count={2}>
+        {source.split(/^(?=## )/m).map(section => (
+          <Markdown
+            key={section}
+            markdownit={parser}
+            rules={HEADING_RULE}
+            style={style}>
+            {section}
+          </Markdown>
+        ))}
+      </FirstScreenful>
+    </View>
   );
 }
 

@@ -4,11 +4,15 @@ import {WebView} from 'react-native-webview';
 import {showToast} from '../managers/toast';
 import {layout} from '../styles/layout';
 import {useHardwareBack} from './hardwareBack';
+import {PAGE_SCRIPT, UPLOAD_REFUSED} from './pageScript';
 import {PageViewerProps} from './pageViewerProps';
 import {useWording} from './wording';
 
 const staysInViewer = (url: string): boolean =>
   /^(https:\/\/|about:)/i.test(url);
+
+const looksTapped = (url: string): boolean =>
+  /^(http|tel|sms|mailto|intent|market):/i.test(url);
 
 export function PageViewer({
   url,
@@ -17,16 +21,18 @@ export function PageViewer({
 }: PageViewerProps): ReactElement {
   const {t} = useWording();
   const view = useRef<WebView>(null);
-  const [uri, setUri] = useState(url);
   const [hasHistory, setHasHistory] = useState(false);
   useHardwareBack(
     active && hasHistory ? () => view.current?.goBack() : undefined,
   );
 
-  function permits(target: string, isTopFrame = true): boolean {
+  const refuse = () => showToast('error', t('links.blocked'));
+
+  function permits(target: string, isTopFrame?: boolean): boolean {
     const permitted = staysInViewer(target);
-    if (!permitted && isTopFrame) {
-      showToast('error', t('links.blocked'));
+    // Android may not say which frame asked, and a hidden one's failure is no news.
+    if (!permitted && (isTopFrame ?? looksTapped(target))) {
+      refuse();
     }
     return permitted;
   }
@@ -35,19 +41,29 @@ export function PageViewer({
     <WebView
       ref={view}
       testID="page-viewer"
-      source={{uri}}
+      source={{uri: url}}
       style={layout.fill}
       incognito
       // Android keeps localStorage even in incognito, where nothing could clear it.
       domStorageEnabled={false}
+      injectedJavaScriptBeforeContentLoaded={PAGE_SCRIPT}
+      injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
+      onMessage={({nativeEvent}) => {
+        if (nativeEvent.data === UPLOAD_REFUSED) {
+          refuse();
+        }
+      }}
+      onFileDownload={refuse}
       // Any URL outside this list would go straight to another app, unasked.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={request =>
         permits(request.url, request.isTopFrame)
       }
       onOpenWindow={({nativeEvent: {targetUrl}}) => {
-        if (permits(targetUrl) && !targetUrl.startsWith('about:')) {
-          setUri(targetUrl);
+        if (permits(targetUrl, true) && !targetUrl.startsWith('about:')) {
+          view.current?.injectJavaScript(
+            `location.assign(${JSON.stringify(targetUrl)}); true;`,
+          );
         }
       }}
       onNavigationStateChange={state => setHasHistory(state.canGoBack)}

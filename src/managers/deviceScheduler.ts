@@ -1,12 +1,28 @@
+import {isRunningInExpoGo} from 'expo';
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 import {ReminderPermission} from '../models/reminder';
-import {ReminderScheduler} from './reminderScheduler';
+import {ReminderScheduler, WordedReminder} from './reminderScheduler';
 
 const CHANNEL_ID = 'deadlines';
 
+// Expo Go rejects channel calls, and delivers through a channel of its own.
+const hasOwnChannel = (): boolean =>
+  Platform.OS === 'android' && !isRunningInExpoGo();
+
+const contentOf = ({
+  title,
+  body,
+  procedureId,
+}: WordedReminder): Notifications.NotificationContentInput => ({
+  title,
+  body,
+  sound: true,
+  data: {procedureId},
+});
+
 async function isChannelSilenced(): Promise<boolean> {
-  if (Platform.OS !== 'android') {
+  if (!hasOwnChannel()) {
     return false;
   }
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
@@ -34,20 +50,39 @@ export function createDeviceScheduler(): ReminderScheduler {
     }),
   });
   return {
-    async schedule({id, title, body, procedureId, fireAt}) {
+    async schedule(reminder) {
       if ((await permissionStatus()) !== 'granted') {
         return 'denied';
       }
       await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: {title, body, sound: true, data: {procedureId}},
+        identifier: reminder.id,
+        content: contentOf(reminder),
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: new Date(fireAt),
+          date: new Date(reminder.fireAt),
           channelId: CHANNEL_ID,
         },
       });
       return 'scheduled';
+    },
+    async deliverIfLate(reminder) {
+      const held = await Notifications.getAllScheduledNotificationsAsync();
+      // Only Android lists a date trigger's time, as `value`.
+      const late = held.some(
+        ({identifier, trigger}) =>
+          identifier === reminder.id &&
+          trigger !== null &&
+          'value' in trigger &&
+          trigger.value === Date.parse(reminder.fireAt),
+      );
+      if (late) {
+        await Notifications.scheduleNotificationAsync({
+          identifier: reminder.id,
+          content: contentOf(reminder),
+          trigger: {channelId: CHANNEL_ID},
+        });
+        await Notifications.cancelScheduledNotificationAsync(reminder.id);
+      }
     },
     cancel: id => Notifications.cancelScheduledNotificationAsync(id),
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
@@ -58,10 +93,11 @@ export function createDeviceScheduler(): ReminderScheduler {
       });
     },
     async nameChannel(name) {
-      if (Platform.OS === 'android') {
+      if (hasOwnChannel()) {
         await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
           name,
           importance: Notifications.AndroidImportance.HIGH,
+          enableVibrate: true,
         });
       }
     },

@@ -23,6 +23,7 @@ export function createMemoryScheduler(
       scheduler.pending.set(reminder.id, reminder);
       return 'scheduled';
     },
+    async deliverIfLate() {},
     async cancel(id) {
       scheduler.calls.push(`cancel ${id}`);
       scheduler.pending.delete(id);

@@ -8,6 +8,8 @@ export interface WordedReminder extends ScheduledReminder {
 export interface ReminderScheduler {
   /** Replaces a pending reminder of the same id. */
   schedule(reminder: WordedReminder): Promise<'scheduled' | 'denied'>;
+  /** Shows a reminder now if it is past its time and the system still holds it. Android may hold one for an hour. */
+  deliverIfLate(reminder: WordedReminder): Promise<void>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   permissionStatus(): Promise<ReminderPermission>;

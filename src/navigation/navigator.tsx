@@ -1,6 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {ReactElement, useMemo} from 'react';
+import {memo, ReactElement, useMemo} from 'react';
 import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {ContactsScene} from '../scenes/contacts/contactsScene';
@@ -14,11 +14,11 @@ import {LinksScene} from '../scenes/links/linksScene';
 import {WorkRulesScene} from '../scenes/part_time/workRulesScene';
 import {ProcedureScene} from '../scenes/procedures/procedureScene';
 import {SettingsScene} from '../scenes/settings/settingsScene';
-import {guardScene} from '../scenes/shell/crashGuard';
 import {StayScene} from '../scenes/stay_details/stayScene';
 import {useTheme} from '../styles/theme';
 import {linking} from './linking';
 import {StackRoutes} from './routes';
+import {sceneLayout} from './sceneLayout';
 import {MainTabs} from './tabs';
 
 // Already on for phones. It takes hidden tabs out of the layout and the focus order.
@@ -28,7 +28,7 @@ if (Platform.OS === 'web') {
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export function Navigator(): ReactElement {
+export const Navigator = memo(function Navigator(): ReactElement {
   const {palette} = useTheme();
   const theme = useMemo(
     () => ({
@@ -53,7 +53,7 @@ export function Navigator(): ReactElement {
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenOptions={{headerShown: false}}
-        screenLayout={guardScene}>
+        screenLayout={sceneLayout}>
         <Stack.Screen name="Tabs" component={MainTabs} />
         <Stack.Screen name="Stay" getComponent={() => StayScene} />
         <Stack.Screen name="Procedure" getComponent={() => ProcedureScene} />
@@ -70,4 +70,4 @@ export function Navigator(): ReactElement {
       </Stack.Navigator>
     </NavigationContainer>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {hide as hideSplash} from 'expo-splash-screen';
 import {ReactElement, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {BelowTheFold} from '../components/belowTheFold';
@@ -25,10 +26,11 @@ function CurrentStage(): ReactElement {
   return onboarded ? <Navigator /> : <SetupScene />;
 }
 
-/** All that the countdown can do without: toasts, reminders and the other tables. */
+/** What follows the first paint: toasts, reminders and the other tables. */
 function RestOfLaunch(): ReactElement {
   const dispatch = useTrackerDispatch();
   useEffect(() => {
+    hideSplash();
     void dispatch(openStoredData());
   }, [dispatch]);
   return <ToastHost />;

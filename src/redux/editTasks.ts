@@ -1,8 +1,9 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {ChecklistItem} from '../models/checklist';
-import {DEFAULT_SCALE} from '../models/gpa';
+import {DEFAULT_SCALE, GpaCourse} from '../models/gpa';
 import {ProcedureId} from '../models/procedure';
 import {Profile} from '../models/profile';
+import {enterGrade} from '../rules/gpa';
 import {tableEdits} from './reducers/tablesSlice';
 import {dismissDeliveredReminders} from './reminderTasks';
 import {Task} from './state';
@@ -45,6 +46,16 @@ export const tickItem =
 
 export const addCourse = (termId: string) =>
   tableEdits.courseAdded({id: nanoid(), termId});
+
+/** A letter is worth what the term's scale says now, whatever the screen still shows. */
+export const gradeCourse =
+  ({id, termId}: GpaCourse, typed: string): Task =>
+  (dispatch, getState) => {
+    const term = getState().tables.gpaTerms.find(each => each.id === termId);
+    if (term) {
+      dispatch(tableEdits.courseEdited({id, ...enterGrade(typed, term.scale)}));
+    }
+  };
 
 /** Returns the new term's id. */
 export const addTerm =

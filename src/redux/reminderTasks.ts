@@ -1,7 +1,11 @@
 import {wordReminder} from '../managers/reminderWording';
 import {translatorFor} from '../managers/translator';
 import {ScheduledReminder} from '../models/reminder';
-import {ALL_REMINDER_IDS, planReminders} from '../rules/reminderPlan';
+import {
+  ALL_REMINDER_IDS,
+  planReminders,
+  remindersDueToday,
+} from '../rules/reminderPlan';
 import {reminderEvents} from './reducers/remindersSlice';
 import {selectLanguage} from './selectors';
 import {Task, TrackerState} from './state';
@@ -22,11 +26,24 @@ export const rebuildReminders =
       const failed = (): undefined => {
         incomplete = true;
       };
-      const plan = planReminders(state.tables, clock.now(), clock.zone());
       await scheduler.nameChannel(channelName(state)).catch(failed);
       const permission =
         (await scheduler.permissionStatus().catch(failed)) ??
         state.reminders.permission;
+      const language = selectLanguage(state);
+      const now = clock.now();
+      const mayRemind = permission === 'granted' || incomplete;
+      const plan = mayRemind
+        ? planReminders(state.tables, now, clock.zone())
+        : [];
+      const due = mayRemind
+        ? remindersDueToday(state.tables, now, clock.zone())
+        : [];
+      for (const reminder of due) {
+        await scheduler
+          .deliverIfLate(wordReminder(reminder, language))
+          .catch(() => undefined);
+      }
       if (!state.reminders.sparePending) {
         // With the system already failing, what is cancelled might not come back.
         if (!incomplete) {
@@ -42,7 +59,7 @@ export const rebuildReminders =
       const scheduled: ScheduledReminder[] = [];
       for (const reminder of plan) {
         const outcome = await scheduler
-          .schedule(wordReminder(reminder, selectLanguage(state)))
+          .schedule(wordReminder(reminder, language))
           .catch(failed);
         if (outcome === 'scheduled') {
           scheduled.push(reminder);
@@ -54,12 +71,10 @@ export const rebuildReminders =
 export const askForReminders =
   (): Task<Promise<void>> =>
   async (dispatch, getState, {scheduler}) => {
-    // Android 13 shows its prompt only once a channel exists. If either call
+    // Android 13 shows its prompt only once a channel exists. If the prompt
     // fails, the permission stays as it was and Home's banner says so.
-    await scheduler
-      .nameChannel(channelName(getState()))
-      .then(() => scheduler.requestPermission())
-      .catch(() => undefined);
+    await scheduler.nameChannel(channelName(getState())).catch(() => undefined);
+    await scheduler.requestPermission().catch(() => undefined);
     await dispatch(rebuildReminders());
     dispatch(reminderEvents.prompted());
   };

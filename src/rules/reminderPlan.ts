@@ -5,7 +5,13 @@ import {
   ScheduledReminder,
 } from '../models/reminder';
 import {Tables} from '../models/tables';
-import {addDays, CalendarDay, instantAt, timeOfDay} from '../utils/calendarDay';
+import {
+  addDays,
+  CalendarDay,
+  dayAt,
+  instantAt,
+  timeOfDay,
+} from '../utils/calendarDay';
 import {isRegistered} from './completion';
 import {extensionWindowStart, registrationDeadline} from './deadlines';
 
@@ -44,12 +50,7 @@ function deadlineOf(
     : null;
 }
 
-/** Every reminder still to come, earliest first. */
-export function planReminders(
-  facts: ReminderFacts,
-  now: Date,
-  zone: string,
-): ScheduledReminder[] {
+function remindersFor(facts: ReminderFacts, zone: string): ScheduledReminder[] {
   const time = timeOfDay(
     facts.profile.reminderHour,
     facts.profile.reminderMinute,
@@ -73,7 +74,28 @@ export function planReminders(
       procedureId: type === 'registration' ? 'registration' : 'extension',
       deadline,
     }));
-  })
-    .filter(reminder => Date.parse(reminder.fireAt) > now.getTime())
-    .sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt));
+  }).sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt));
 }
+
+const isToCome = ({fireAt}: ScheduledReminder, now: Date): boolean =>
+  Date.parse(fireAt) > now.getTime();
+
+/** Every reminder still to come, earliest first. */
+export const planReminders = (
+  facts: ReminderFacts,
+  now: Date,
+  zone: string,
+): ScheduledReminder[] =>
+  remindersFor(facts, zone).filter(reminder => isToCome(reminder, now));
+
+/** Those whose time has come today, so that their count of days is still true. */
+export const remindersDueToday = (
+  facts: ReminderFacts,
+  now: Date,
+  zone: string,
+): ScheduledReminder[] =>
+  remindersFor(facts, zone).filter(
+    reminder =>
+      !isToCome(reminder, now) &&
+      dayAt(reminder.fireAt, zone) === dayAt(now, zone),
+  );

@@ -17,6 +17,7 @@ export const TYPE = {
   body: {size: 15, line: 22, bold: false},
   label: {size: 14, line: 19, bold: true},
   caption: {size: 13, line: 18, bold: false},
+  tab: {size: 12, line: 16, bold: true},
 };
 
 export type TypeVariant = keyof typeof TYPE;

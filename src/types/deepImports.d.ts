@@ -4,6 +4,6 @@ declare module 'react-native-progress/Circle' {
   export {Circle as default} from 'react-native-progress';
 }
 
-declare module 'react-native-gesture-handler/src/components/GestureHandlerRootView' {
+declare module 'react-native-gesture-handler/lib/module/components/GestureHandlerRootView' {
   export {GestureHandlerRootView as default} from 'react-native-gesture-handler';
 }

@@ -29,11 +29,13 @@ const SPOKEN_FORMATS: Record<Language, [format: string, weekdays: string]> = {
 };
 
 // UTC has no skipped midnights, so day arithmetic there is exact.
-const onCalendar = (day: CalendarDay) =>
-  moment.utc(day, DAY_FORMAT, true);
+function onCalendar(day: CalendarDay): moment.Moment {
+  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number);
+  return moment.utc([year, month - 1, date]);
+}
 
 export const isCalendarDay = (text: string): boolean =>
-  onCalendar(text).isValid();
+  /^\d{4}-\d\d-\d\d$/.test(text) && onCalendar(text).isValid();
 
 export const isInstant = (text: string): boolean =>
   moment.utc(text, moment.ISO_8601, true).isValid();
@@ -64,8 +66,7 @@ export const instantAt = (
   day: CalendarDay,
   time: TimeOfDay,
   zone: string,
-): Date =>
-  inZone(`${day}T${time}`, zone).toDate();
+): Date => inZone(`${day}T${time}`, zone).toDate();
 
 export const timeOfDay = (hour: number, minute: number): TimeOfDay =>
   [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
@@ -73,7 +74,9 @@ export const timeOfDay = (hour: number, minute: number): TimeOfDay =>
 export function spellDay(day: CalendarDay, language: Language): string {
   const [format, weekdays] = SPOKEN_FORMATS[language];
   const date = onCalendar(day);
-  return date.format(format).replace('@', weekdays.split(',')[date.day()] ?? '');
+  return date
+    .format(format)
+    .replace('@', weekdays.split(',')[date.day()] ?? '');
 }
 
 /** Android may report a bare offset such as `GMT+09:00`, which names no zone. */

@@ -1,4 +1,4 @@
-import {memo, ReactElement, useState} from 'react';
+import {memo, ReactElement, useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {Button, IconButton} from '../../components/button';
 import {Card} from '../../components/card';
@@ -7,6 +7,7 @@ import {Dialog} from '../../components/dialog';
 import {LimitedTextField, TextField} from '../../components/textField';
 import {useWording} from '../../components/wording';
 import {CREDIT_RANGE, GpaCourse, NAME_LIMIT, Scale} from '../../models/gpa';
+import {gradeCourse} from '../../redux/editTasks';
 import {useTrackerDispatch} from '../../redux/hooks';
 import {tableEdits} from '../../redux/reducers/tablesSlice';
 import {
@@ -66,7 +67,7 @@ interface Props {
   scale: Scale;
 }
 
-export const CourseCard = memo(function CourseCard({
+const CourseFields = memo(function CourseFields({
   course,
   number,
   scale,
@@ -86,7 +87,7 @@ export const CourseCard = memo(function CourseCard({
 
   function changeGrade(typed: string): void {
     setGrade(typed);
-    edit(enterGrade(typed, scale));
+    dispatch(gradeCourse(course, typed));
   }
 
   return (
@@ -144,3 +145,14 @@ export const CourseCard = memo(function CourseCard({
     </Card>
   );
 });
+
+/** A new scale or numbering touches every card, so the cards follow a moment after the GPA. */
+export function CourseCard({course, number, scale}: Props): ReactElement {
+  return (
+    <CourseFields
+      course={course}
+      number={useDeferredValue(number)}
+      scale={useDeferredValue(scale)}
+    />
+  );
+}

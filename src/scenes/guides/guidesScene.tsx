@@ -1,7 +1,9 @@
 import {Fragment, ReactElement} from 'react';
 import {RowsCard, SectionHeading} from '../../components/card';
 import {IconName} from '../../components/icon';
+import {loadMarkdownLibraries} from '../../components/markdownText';
 import {MenuRow} from '../../components/menuRow';
+import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
 import {Guide, GUIDE_CATEGORIES} from '../../models/guide';
 import {SceneProps} from '../../navigation/routes';
@@ -14,8 +16,12 @@ const CATEGORY_ICONS: Record<Guide['category'], IconName> = {
   postGraduation: 'school-outline',
 };
 
+// Wrapped, since reading the import would load it before this screen paints.
+const loadReader = () => loadMarkdownLibraries();
+
 export function GuidesScene({navigation}: SceneProps<'Guides'>): ReactElement {
   const {t, pick} = useWording();
+  useWarmUp(loadReader);
   return (
     <Page title={t('guides.title')}>
       {GUIDE_CATEGORIES.map(category => (

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ReactElement} from 'react';
+import {memo, ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
@@ -56,7 +56,11 @@ function DaysRing({
   );
 }
 
-export function ExpiryCard({countdown}: {countdown: Countdown}): ReactElement {
+export const ExpiryCard = memo(function ExpiryCard({
+  countdown,
+}: {
+  countdown: Countdown;
+}): ReactElement {
   const {t, spell} = useWording();
   const {largeText} = useTheme();
   const stacked = useWindowDimensions().width < NARROWEST_ROW || largeText;
@@ -110,7 +114,7 @@ export function ExpiryCard({countdown}: {countdown: Countdown}): ReactElement {
       />
     </RowsCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   facts: {gap: 8},

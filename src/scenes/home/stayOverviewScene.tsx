@@ -6,12 +6,14 @@ import {Card, RowsCard} from '../../components/card';
 import {Icon} from '../../components/icon';
 import {MenuRow} from '../../components/menuRow';
 import {Txt} from '../../components/txt';
+import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
 import {useTracker} from '../../redux/hooks';
 import {selectCountdown, selectProcedureDone} from '../../redux/selectors';
 import {isPressing} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';
+import {loadFormLibrary} from '../stay_details/stayForm';
 import {ExpiryCard} from './expiryCard';
 import {NextReminder} from './nextReminder';
 import {RegistrationCard} from './registrationCard';
@@ -54,6 +56,8 @@ function MissingDate({
   );
 }
 
+const loadForm = () => loadFormLibrary();
+
 export function StayOverviewScene(): ReactElement {
   const {t} = useWording();
   const navigation = useNavigation();
@@ -64,6 +68,7 @@ export function StayOverviewScene(): ReactElement {
   const registered = useTracker(state =>
     selectProcedureDone(state, 'registration'),
   );
+  useWarmUp(loadForm);
   const openStay = () => navigation.navigate('Stay');
 
   const registrationCard = registration && !registered && (

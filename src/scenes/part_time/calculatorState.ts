@@ -1,5 +1,7 @@
-import {Program, StayDetails} from '../../models/profile';
+import {Program} from '../../models/profile';
 import {Period} from '../../models/workRule';
+import {useTracker} from '../../redux/hooks';
+import {selectStayDetails, selectToday} from '../../redux/selectors';
 import {bundledWorkRules} from '../../repositories/content';
 import {
   assessLevel,
@@ -16,7 +18,6 @@ import {
   Worker,
   WorkWeek,
 } from '../../rules/workHours';
-import {CalendarDay} from '../../utils/calendarDay';
 
 /** What the student has chosen on this screen. None of it is stored. */
 export interface WorkAnswers {
@@ -43,11 +44,9 @@ interface WorkOutcome {
   bars: WorkBar[];
 }
 
-export function workOutcome(
-  answers: WorkAnswers,
-  stay: StayDetails,
-  today: CalendarDay,
-): WorkOutcome {
+export function useWorkOutcome(answers: WorkAnswers): WorkOutcome {
+  const stay = useTracker(selectStayDetails);
+  const today = useTracker(selectToday);
   const book = bundledWorkRules();
   const program = answers.program ?? stay.program;
   // Derived, so that a certificate is judged afresh when the program changes.

@@ -1,13 +1,10 @@
-import {ReactElement, useCallback, useDeferredValue, useState} from 'react';
+import {ReactElement, useCallback, useState} from 'react';
 import {BelowTheFold} from '../../components/belowTheFold';
 import {useWording} from '../../components/wording';
-import {useTracker} from '../../redux/hooks';
-import {selectStayDetails, selectToday} from '../../redux/selectors';
-import {NO_EVIDENCE} from '../../rules/koreanLevel';
 import {useTheme} from '../../styles/theme';
 import {Page} from '../shell/page';
 import {WorkAnswer} from './workAnswer';
-import {FIRST_ANSWERS, WorkAnswers, workOutcome} from './calculatorState';
+import {FIRST_ANSWERS, WorkAnswers, useWorkOutcome} from './calculatorState';
 import {WorkDetails} from './workDetails';
 import {WorkNotice} from './workNotice';
 import {WorkQuestions} from './workQuestions';
@@ -23,13 +20,7 @@ export function PartTimeScene(): ReactElement {
       setAnswers(current => ({...current, ...changes})),
     [],
   );
-  // The headline answers a tap at once; the cards under it follow a moment later.
-  const settledAnswers = useDeferredValue(answers);
-  const {worker, week, bars} = workOutcome(
-    answers,
-    useTracker(selectStayDetails),
-    useTracker(selectToday),
-  );
+  const {worker, week, bars} = useWorkOutcome(answers);
   return (
     <Page
       aboveTabs
@@ -44,9 +35,7 @@ export function PartTimeScene(): ReactElement {
         program={worker?.program ?? null}
         level={worker?.level ?? answers.level}
         period={answers.period}
-        onProgram={program => change({program})}
-        onLevel={level => change({level, evidence: NO_EVIDENCE})}
-        onPeriod={period => change({period})}
+        onChange={change}
       />
       <WorkAnswer
         allowance={week && week[answers.period]}
@@ -54,7 +43,7 @@ export function PartTimeScene(): ReactElement {
         bars={bars}
       />
       <BelowTheFold>
-        <WorkDetails answers={settledAnswers} onChange={change} />
+        <WorkDetails answers={answers} onChange={change} />
       </BelowTheFold>
     </Page>
   );

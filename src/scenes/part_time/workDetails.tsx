@@ -1,16 +1,16 @@
-import {memo, ReactElement} from 'react';
+import {memo, ReactElement, ReactNode, useDeferredValue} from 'react';
 import {Bullets} from '../../components/bullets';
 import {Card} from '../../components/card';
 import {useWording} from '../../components/wording';
 import {useTracker} from '../../redux/hooks';
-import {selectStayDetails, selectToday} from '../../redux/selectors';
+import {selectStayDetails} from '../../redux/selectors';
 import {conditionsFor} from '../../rules/workConditions';
 import {AskSchool} from './askSchool';
 import {LevelHelper} from './levelHelper';
 import {OfferCheck} from './offerCheck';
 import {SituationFold} from './situationFold';
 import {WeekCard} from './weekPicture';
-import {WorkAnswers, workOutcome} from './calculatorState';
+import {useWorkOutcome, WorkAnswers} from './calculatorState';
 import {describeCondition} from './workWording';
 
 interface Props {
@@ -18,52 +18,44 @@ interface Props {
   onChange: (changes: Partial<WorkAnswers>) => void;
 }
 
-/** Everything under the headline. */
-export const WorkDetails = memo(function WorkDetails({
+const QuestionForSchool = memo(function QuestionForSchool({
   answers,
-  onChange,
-}: Props): ReactElement | null {
+}: Pick<Props, 'answers'>): ReactNode {
+  const {worker, week} = useWorkOutcome(answers);
+  const allowance = week?.[answers.period];
+  return (
+    worker &&
+    allowance?.kind === 'unknown' && (
+      <AskSchool
+        program={worker.program}
+        period={answers.period}
+        reason={allowance.reason}
+      />
+    )
+  );
+});
+
+const Consequences = memo(function Consequences({
+  answers,
+}: Pick<Props, 'answers'>): ReactElement | null {
   const wording = useWording();
   const stay = useTracker(selectStayDetails);
-  const {finding, worker, week, bars} = workOutcome(
-    answers,
-    stay,
-    useTracker(selectToday),
-  );
+  const {worker, week, bars} = useWorkOutcome(answers);
   if (!worker || !week) {
     return null;
   }
-  const {period} = answers;
-  const allowance = week[period];
   return (
     <>
-      <LevelHelper
-        worker={worker}
-        evidence={answers.evidence}
-        finding={finding}
-        onChange={evidence => onChange({evidence, level: 'unsure'})}
-      />
-      {allowance.kind === 'unknown' && (
-        <AskSchool
-          program={worker.program}
-          period={period}
-          reason={allowance.reason}
-        />
-      )}
-      <SituationFold
-        worker={worker}
-        onChange={situation => onChange({situation})}
-      />
       {worker.level !== 'unsure' && (
         <WeekCard week={week} barred={bars.length > 0} />
       )}
-      <OfferCheck week={week} period={period} bars={bars} />
+      <OfferCheck week={week} period={answers.period} bars={bars} />
       <Card
         testID="work-conditions"
         title={wording.t('work.conditions')}
         icon="file-document-outline">
         <Bullets
-          items={conditionsFor(worker, allowance, stay).map(id =>
+          items={conditionsFor(worker, week[answers.period], stay).map(id =>
             describeCondition(id, wording),
           )}
         />
@@ -71,3 +63,27 @@ export const WorkDetails = memo(function WorkDetails({
     </>
   );
 });
+
+/** Everything under the headline. What can be tapped answers at once; the rest follows a moment later. */
+export function WorkDetails({answers, onChange}: Props): ReactElement | null {
+  const {finding, worker} = useWorkOutcome(answers);
+  const settled = useDeferredValue(answers);
+  return (
+    worker && (
+      <>
+        <LevelHelper
+          worker={worker}
+          evidence={answers.evidence}
+          finding={finding}
+          onChange={evidence => onChange({evidence, level: 'unsure'})}
+        />
+        <QuestionForSchool answers={settled} />
+        <SituationFold
+          worker={worker}
+          onChange={situation => onChange({situation})}
+        />
+        <Consequences answers={settled} />
+      </>
+    )
+  );
+}

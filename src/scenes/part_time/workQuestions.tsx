@@ -1,5 +1,5 @@
 import {TFunction} from 'i18next';
-import {ReactElement} from 'react';
+import {memo, ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RowsCard} from '../../components/card';
 import {Choices} from '../../components/choices';
@@ -7,16 +7,16 @@ import {useWording} from '../../components/wording';
 import {Program} from '../../models/profile';
 import {Period, PERIODS} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
+import {NO_EVIDENCE} from '../../rules/koreanLevel';
 import {LevelAnswer} from '../../rules/workHours';
 import {ProgramChoices} from '../stay_details/programChoices';
+import {WorkAnswers} from './calculatorState';
 
 interface Props {
   program: Program | null;
   level: LevelAnswer;
   period: Period;
-  onProgram: (program: Program) => void;
-  onLevel: (level: LevelAnswer) => void;
-  onPeriod: (period: Period) => void;
+  onChange: (changes: Partial<WorkAnswers>) => void;
 }
 
 function neededLevel(program: Program | null, t: TFunction): string {
@@ -32,52 +32,74 @@ function neededLevel(program: Program | null, t: TFunction): string {
     : t('work.level.dependsOnProgram');
 }
 
+const LevelChoices = memo(function LevelChoices({
+  program,
+  level,
+  onChange,
+}: Omit<Props, 'period'>): ReactElement {
+  const {t} = useWording();
+  return (
+    <Choices
+      label={t('work.level.label')}
+      hint={neededLevel(program, t)}
+      choices={[
+        {value: 'met', label: t('work.level.met'), testID: 'level-met'},
+        {
+          value: 'notMet',
+          label: t('work.level.notMet'),
+          testID: 'level-not-met',
+        },
+        {
+          value: 'unsure',
+          label: t('work.level.unsure'),
+          testID: 'level-unsure',
+        },
+      ]}
+      value={level}
+      onChange={chosen => onChange({level: chosen, evidence: NO_EVIDENCE})}
+    />
+  );
+});
+
+const PeriodChoices = memo(function PeriodChoices({
+  period,
+  onChange,
+}: Pick<Props, 'period' | 'onChange'>): ReactElement {
+  const {t} = useWording();
+  return (
+    <Choices
+      label={t('work.period.label')}
+      choices={PERIODS.map(value => ({
+        value,
+        label: t(`work.period.${value}`),
+        testID: `period-${value}`,
+      }))}
+      value={period}
+      onChange={chosen => onChange({period: chosen})}
+    />
+  );
+});
+
 export function WorkQuestions({
   program,
   level,
   period,
-  onProgram,
-  onLevel,
-  onPeriod,
+  onChange,
 }: Props): ReactElement {
-  const {t} = useWording();
+  const changeProgram = useCallback(
+    (chosen: Program) => onChange({program: chosen}),
+    [onChange],
+  );
   return (
     <RowsCard>
       <View style={styles.compact}>
         <ProgramChoices
           testPrefix="program"
           value={program}
-          onChange={onProgram}
+          onChange={changeProgram}
         />
-        <Choices
-          label={t('work.level.label')}
-          hint={neededLevel(program, t)}
-          choices={[
-            {value: 'met', label: t('work.level.met'), testID: 'level-met'},
-            {
-              value: 'notMet',
-              label: t('work.level.notMet'),
-              testID: 'level-not-met',
-            },
-            {
-              value: 'unsure',
-              label: t('work.level.unsure'),
-              testID: 'level-unsure',
-            },
-          ]}
-          value={level}
-          onChange={onLevel}
-        />
-        <Choices
-          label={t('work.period.label')}
-          choices={PERIODS.map(value => ({
-            value,
-            label: t(`work.period.${value}`),
-            testID: `period-${value}`,
-          }))}
-          value={period}
-          onChange={onPeriod}
-        />
+        <LevelChoices program={program} level={level} onChange={onChange} />
+        <PeriodChoices period={period} onChange={onChange} />
       </View>
     </RowsCard>
   );

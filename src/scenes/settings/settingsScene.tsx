@@ -1,6 +1,7 @@
 import {ReactElement, useState} from 'react';
 import {Linking, Platform} from 'react-native';
 import {expo} from '../../../app.json';
+import {BelowTheFold} from '../../components/belowTheFold';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
@@ -82,25 +83,27 @@ export function SettingsScene(): ReactElement {
         ))}
         <ReminderTime />
       </Card>
-      {Platform.OS === 'android' && (
-        <Card title={t('settings.androidHelpTitle')} icon="help-circle">
-          <Txt>{t('settings.androidHelpText')}</Txt>
-          <Button
-            kind="secondary"
-            label={t('reminders.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
+      <BelowTheFold>
+        {Platform.OS === 'android' && (
+          <Card title={t('settings.androidHelpTitle')} icon="help-circle">
+            <Txt>{t('settings.androidHelpText')}</Txt>
+            <Button
+              kind="secondary"
+              label={t('reminders.openSettings')}
+              onPress={() => Linking.openSettings()}
+            />
+          </Card>
+        )}
+        <Card title={t('settings.about')} icon="information-outline">
+          <Txt variant="row">{`${t('appName')} ${expo.version}`}</Txt>
+          <Txt>{t('common.privacy')}</Txt>
+          <Txt>{t('settings.machineWritten')}</Txt>
+          <Disclaimer />
+          <Txt variant="caption" ink="muted">
+            {t('settings.credits')}
+          </Txt>
         </Card>
-      )}
-      <Card title={t('settings.about')} icon="information-outline">
-        <Txt variant="row">{`${t('appName')} ${expo.version}`}</Txt>
-        <Txt>{t('common.privacy')}</Txt>
-        <Txt>{t('settings.machineWritten')}</Txt>
-        <Disclaimer />
-        <Txt variant="caption" ink="muted">
-          {t('settings.credits')}
-        </Txt>
-      </Card>
+      </BelowTheFold>
     </Page>
   );
 }

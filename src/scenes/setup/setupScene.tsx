@@ -15,9 +15,9 @@ import {LanguageChoices} from '../settings/languageChoices';
 import {StorageNotices} from '../shell/storageNotices';
 import {
   RefusalNote,
-  saveStayForm,
   StayFields,
-  useStayForm,
+  StayForm,
+  SubmitButton,
 } from '../stay_details/stayForm';
 
 const STEP = {language: 1, dates: 2, reminders: 3};
@@ -42,7 +42,7 @@ function Introduction({
   );
 }
 
-export function SetupScene(): ReactElement {
+function SetupSteps(): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
   const [step, setStep] = useState(STEP.language);
@@ -50,21 +50,13 @@ export function SetupScene(): ReactElement {
     state => state.reminders.permission === 'unsupported',
   );
   const finish = () => dispatch(editProfile({onboarded: true}));
-  const form = useStayForm();
   const back = step === STEP.language ? undefined : () => setStep(step - 1);
   useHardwareBack(back);
-
-  // Skipping passes through the form, so dates that were typed are kept.
-  const skip = () => (form.dirty ? saveStayForm(form, finish) : finish());
 
   const mainButton = {
     [STEP.language]: {
       label: t('common.next'),
       onPress: () => setStep(STEP.dates),
-    },
-    [STEP.dates]: {
-      label: t('common.next'),
-      onPress: () => saveStayForm(form, () => setStep(STEP.reminders)),
     },
     [STEP.reminders]: inBrowser
       ? {label: t('setup.start'), onPress: finish}
@@ -80,17 +72,27 @@ export function SetupScene(): ReactElement {
       title={t('setup.step', {step, total: STEP.reminders})}
       onBack={back}
       action={
-        <Button
+        // Skipping passes through the form, so dates that were typed are kept.
+        <SubmitButton
+          onlyIfEdited
           kind="plain"
           testID="setup-skip"
           label={t('setup.skip')}
-          onPress={skip}
+          onSaved={finish}
         />
       }
       footer={
         <ActionBar>
-          <RefusalNote form={form} />
-          {mainButton && <Button testID="setup-next" {...mainButton} />}
+          <RefusalNote />
+          {mainButton ? (
+            <Button testID="setup-next" {...mainButton} />
+          ) : (
+            <SubmitButton
+              testID="setup-next"
+              label={t('common.next')}
+              onSaved={() => setStep(STEP.reminders)}
+            />
+          )}
         </ActionBar>
       }>
       <ScrollBody key={step}>
@@ -111,7 +113,7 @@ export function SetupScene(): ReactElement {
         {step === STEP.dates && (
           <>
             <Txt>{t('setup.datesIntro')}</Txt>
-            <StayFields form={form} />
+            <StayFields />
           </>
         )}
         {step === STEP.reminders && (
@@ -133,3 +135,9 @@ export function SetupScene(): ReactElement {
     </Frame>
   );
 }
+
+export const SetupScene = (): ReactElement => (
+  <StayForm>
+    <SetupSteps />
+  </StayForm>
+);

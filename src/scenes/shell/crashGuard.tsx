@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
-import {ErrorBoundary, FallbackProps} from 'react-error-boundary';
+import {FallbackProps} from 'react-error-boundary';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
 import {Frame, ScrollBody} from '../../components/frame';
@@ -32,7 +32,9 @@ export function CrashNotice({
   );
 }
 
-function CrashedScene({resetErrorBoundary}: FallbackProps): ReactElement {
+export function CrashedScene({
+  resetErrorBoundary,
+}: FallbackProps): ReactElement {
   const navigation = useNavigation();
   return (
     <CrashNotice
@@ -41,12 +43,3 @@ function CrashedScene({resetErrorBoundary}: FallbackProps): ReactElement {
     />
   );
 }
-
-/** A scene that throws costs only itself. */
-export const guardScene = ({
-  children,
-}: {
-  children: ReactElement;
-}): ReactElement => (
-  <ErrorBoundary FallbackComponent={CrashedScene}>{children}</ErrorBoundary>
-);

@@ -12,9 +12,7 @@ interface Props extends Omit<FrameProps, 'onBack'> {
 export function Page({children, stickyIndex, ...frame}: Props): ReactElement {
   const navigation = useNavigation();
   return (
-    <Frame
-      {...frame}
-      onBack={frame.aboveTabs ? undefined : () => navigation.goBack()}>
+    <Frame {...frame} onBack={frame.aboveTabs ? undefined : navigation.goBack}>
       <ScrollBody
         stickyIndex={stickyIndex === undefined ? undefined : stickyIndex + 1}>
         {[<StorageNotices key="notices" />, ...Children.toArray(children)]}

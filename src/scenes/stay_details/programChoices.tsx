@@ -1,4 +1,4 @@
-import {ReactElement} from 'react';
+import {memo, ReactElement} from 'react';
 import {Choices} from '../../components/choices';
 import {useWording} from '../../components/wording';
 import {Program, PROGRAMS} from '../../models/profile';
@@ -9,7 +9,10 @@ interface Props {
   testPrefix: string;
 }
 
-export function ProgramChoices({testPrefix, ...choice}: Props): ReactElement {
+export const ProgramChoices = memo(function ProgramChoices({
+  testPrefix,
+  ...choice
+}: Props): ReactElement {
   const {t} = useWording();
   return (
     <Choices
@@ -22,4 +25,4 @@ export function ProgramChoices({testPrefix, ...choice}: Props): ReactElement {
       }))}
     />
   );
-}
+});

@@ -1,37 +1,53 @@
-import {FormikProps, useFormik} from 'formik';
-import {ReactElement} from 'react';
+import {FormikProps, FormikProvider, useFormik, useFormikContext} from 'formik';
+import {memo, ReactElement, ReactNode, useCallback} from 'react';
+import {Button, ButtonProps} from '../../components/button';
 import {Card} from '../../components/card';
 import {PickerField} from '../../components/pickerField';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {StayDetails} from '../../models/profile';
+import {Program, StayDetails} from '../../models/profile';
 import {editProfile} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {selectStayDetails, selectToday} from '../../redux/selectors';
 import {DateProblem, stayDetailsRules} from '../../rules/stayValidation';
 import {ProgramChoices} from './programChoices';
 
-type StayForm = FormikProps<StayDetails>;
+type Form = FormikProps<StayDetails>;
 
-export function useStayForm(): StayForm {
+export const loadFormLibrary = (): unknown => useFormik;
+
+/** Only the parts that read the form are redrawn when it changes. */
+export function StayForm({children}: {children: ReactNode}): ReactElement {
   const dispatch = useTrackerDispatch();
   const today = useTracker(selectToday);
-  return useFormik<StayDetails>({
+  const form = useFormik<StayDetails>({
     initialValues: useTracker(selectStayDetails),
     validationSchema: () => stayDetailsRules(today),
     onSubmit: details => dispatch(editProfile(details)),
   });
+  return <FormikProvider value={form}>{children}</FormikProvider>;
 }
 
-/** Calls `onSaved` only once valid details are in storage. */
-export async function saveStayForm(
-  form: StayForm,
-  onSaved: () => void,
-): Promise<void> {
-  const stored: unknown = await form.submitForm();
-  if (stored === true) {
-    onSaved();
+interface SubmitProps extends Omit<ButtonProps, 'onPress'> {
+  /** Called only once valid details are in storage. */
+  onSaved: () => void;
+  /** Goes straight on if nothing was typed. */
+  onlyIfEdited?: boolean;
+}
+
+export function SubmitButton({
+  onSaved,
+  onlyIfEdited,
+  ...button
+}: SubmitProps): ReactElement {
+  const {dirty, submitForm} = useFormikContext<StayDetails>();
+  async function submit(): Promise<void> {
+    const stored: unknown = (onlyIfEdited && !dirty) || (await submitForm());
+    if (stored === true) {
+      onSaved();
+    }
   }
+  return <Button {...button} onPress={submit} />;
 }
 
 const DATE_TEST_IDS = {
@@ -40,61 +56,77 @@ const DATE_TEST_IDS = {
   registrationDoneDate: 'registration-date',
 };
 
-function StayDate({
-  form,
+type DateName = keyof typeof DATE_TEST_IDS;
+
+// Formik redraws its form several times a change, so each field takes only what it shows.
+const StayDate = memo(function StayDate({
   name,
+  value,
+  problem,
+  setValue,
 }: {
-  form: StayForm;
-  name: keyof typeof DATE_TEST_IDS;
+  name: DateName;
+  value: string | null;
+  problem: DateProblem | undefined;
+  setValue: Form['setFieldValue'];
 }): ReactElement {
   const {t} = useWording();
   const field = t(`stay.${name}.label`);
-  const problem = form.errors[name] as DateProblem | undefined;
-  // A date is incomplete all the while that it is being typed.
-  const tooEarly = problem === 'incomplete' && form.submitCount === 0;
   return (
     <PickerField
       mode="date"
       testID={DATE_TEST_IDS[name]}
       label={field}
       hint={t(`stay.${name}.hint`)}
-      error={
-        problem && !tooEarly
-          ? t(`stay.problems.${problem}`, {field})
-          : undefined
-      }
-      value={form.values[name]}
-      onChange={day => form.setFieldValue(name, day)}
+      error={problem && t(`stay.problems.${problem}`, {field})}
+      value={value}
+      onChange={day => setValue(name, day)}
     />
   );
-}
+});
 
 export function StayFields({
-  form,
   withRegistration,
 }: {
-  form: StayForm;
   withRegistration?: boolean;
 }): ReactElement {
+  const form = useFormikContext<StayDetails>();
+  const {setFieldValue} = form;
+  const setProgram = useCallback(
+    (program: Program) => setFieldValue('program', program, false),
+    [setFieldValue],
+  );
+  function dateField(name: DateName): ReactElement {
+    const problem = form.errors[name] as DateProblem | undefined;
+    // A date is incomplete all the while that it is being typed.
+    const tooEarly = problem === 'incomplete' && form.submitCount === 0;
+    return (
+      <StayDate
+        name={name}
+        value={form.values[name]}
+        problem={tooEarly ? undefined : problem}
+        setValue={setFieldValue}
+      />
+    );
+  }
   return (
     <Card>
-      <StayDate form={form} name="entryDate" />
-      <StayDate form={form} name="expiryDate" />
-      {(withRegistration ||
-        form.initialValues.registrationDoneDate !== null) && (
-        <StayDate form={form} name="registrationDoneDate" />
-      )}
+      {dateField('entryDate')}
+      {dateField('expiryDate')}
+      {(withRegistration || form.initialValues.registrationDoneDate !== null) &&
+        dateField('registrationDoneDate')}
       <ProgramChoices
         testPrefix="stay-program"
         value={form.values.program}
-        onChange={program => form.setFieldValue('program', program)}
+        onChange={setProgram}
       />
     </Card>
   );
 }
 
 /** Beside the submit button, since the refused field may be scrolled out of view. */
-export function RefusalNote({form}: {form: StayForm}): ReactElement | null {
+export function RefusalNote(): ReactElement | null {
+  const form = useFormikContext<StayDetails>();
   const {t} = useWording();
   return form.submitCount > 0 && !form.isValid ? (
     <Txt variant="label" ink="urgent" centered>

@@ -1,0 +1,47 @@
+import {
+  NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import {useFormikContext} from 'formik';
+import {ReactNode, RefObject, useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {Button} from '../../components/button';
+import {Dialog} from '../../components/dialog';
+import {useWording} from '../../components/wording';
+import {StayDetails} from '../../models/profile';
+import {useTracker} from '../../redux/hooks';
+import {selectStayDetails} from '../../redux/selectors';
+
+/** Asks before edits are left unsaved, unless the screen is `finished` with them. */
+export function DiscardGuard({
+  finished,
+}: {
+  finished: RefObject<boolean>;
+}): ReactNode {
+  const {t} = useWording();
+  const navigation = useNavigation();
+  const {values} = useFormikContext<StayDetails>();
+  const edited = useTracker(
+    state => !shallowEqual(selectStayDetails(state), values),
+  );
+  const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
+  usePreventRemove(edited, ({data: {action}}) =>
+    finished.current ? navigation.dispatch(action) : setHeldExit(action),
+  );
+  return (
+    heldExit && (
+      <Dialog
+        title={t('stay.discardTitle')}
+        closeLabel={t('stay.keepEditing')}
+        onClose={() => setHeldExit(null)}>
+        <Button
+          kind="destructive"
+          testID="discard-changes"
+          label={t('stay.discard')}
+          onPress={() => navigation.dispatch(heldExit)}
+        />
+      </Dialog>
+    )
+  );
+}

@@ -6,7 +6,7 @@ import Markdown, {RenderRules} from 'react-native-markdown-display';
 import {textStyle} from '../styles/textStyles';
 import {useTheme} from '../styles/theme';
 import {typeface} from '../styles/typeface';
-import {FirstScreenful} from './belowTheFold';
+import {TopRowsFirst} from './afterFirstPaint';
 import {useWording} from './wording';
 
 // Only what guides use, so no link or image can reach the network. Without the
@@ -15,7 +15,7 @@ const parser = MarkdownIt('zero')
   .enable(['heading', 'list', 'emphasis'])
   .use(cjkFriendly);
 
-export const loadMarkdownLibraries = (): unknown => [
+export const warmUpMarkdown = (): unknown => [
   Markdown,
   parser.parse('## A\n\n- **B**', {}),
 ];
@@ -50,7 +50,7 @@ export function MarkdownText({source}: {source: string}): ReactElement {
   );
   return (
     <View>
-      <FirstScreenful count={2}>
+      <TopRowsFirst count={1}>
         {source.split(/^(?=## )/m).map(section => (
           <Markdown
             key={section}
@@ -60,7 +60,7 @@ export function MarkdownText({source}: {source: string}): ReactElement {
             {section}
           </Markdown>
         ))}
-      </FirstScreenful>
+      </TopRowsFirst>
     </View>
   );
 }

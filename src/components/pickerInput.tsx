@@ -33,6 +33,8 @@ function draftOf(mode: PickerInputProps['mode'], value: string | null): Draft {
   return {instant, zone};
 }
 
+export const warmUpPicker = (): unknown => DateTimePicker;
+
 export function PickerInput({
   mode,
   label,

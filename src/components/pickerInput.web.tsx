@@ -12,6 +12,11 @@ import {useWording} from './wording';
 
 const HALF_TYPED = 'half-typed';
 
+/** The browser loads its calendar data for the first date input. */
+export function warmUpPicker(): void {
+  document.createElement('input').type = 'date';
+}
+
 export function PickerInput({
   mode,
   label,

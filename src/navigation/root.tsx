@@ -1,7 +1,7 @@
 import {hide as hideSplash} from 'expo-splash-screen';
 import {ReactElement, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {BelowTheFold} from '../components/belowTheFold';
+import {AfterFirstPaint} from '../components/afterFirstPaint';
 import {ToastHost} from '../components/toastHost';
 import {useWording, WordingProvider} from '../components/wording';
 import {describeDocument} from '../managers/documentLanguage';
@@ -51,9 +51,9 @@ export function Root(): ReactElement | null {
         )}>
         <CurrentStage />
       </ErrorBoundary>
-      <BelowTheFold>
+      <AfterFirstPaint>
         <RestOfLaunch />
-      </BelowTheFold>
+      </AfterFirstPaint>
     </WordingProvider>
   );
 }

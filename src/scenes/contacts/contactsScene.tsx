@@ -1,6 +1,6 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
-import {FirstScreenful} from '../../components/belowTheFold';
+import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {KoreanName} from '../../components/bullets';
 import {CallButton} from '../../components/callButton';
 import {Card} from '../../components/card';
@@ -47,7 +47,7 @@ export function ContactsScene(): ReactElement {
   ));
   return (
     <Page title={t('contacts.title')}>
-      <FirstScreenful count={4}>{cards}</FirstScreenful>
+      <TopRowsFirst count={2}>{cards}</TopRowsFirst>
     </Page>
   );
 }

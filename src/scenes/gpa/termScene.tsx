@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Banner} from '../../components/banner';
-import {FirstScreenful} from '../../components/belowTheFold';
+import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {ConfirmButton} from '../../components/confirmButton';
@@ -38,7 +38,7 @@ function CourseList({term}: {term: GpaTerm}): ReactElement {
   ));
   return (
     <>
-      <FirstScreenful count={2}>{cards}</FirstScreenful>
+      <TopRowsFirst count={1}>{cards}</TopRowsFirst>
       {courses.length < COURSE_LIMIT ? (
         <Button
           kind="secondary"

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo, ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Banner} from '../../components/banner';
-import {FirstScreenful} from '../../components/belowTheFold';
+import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
@@ -68,7 +68,7 @@ function TermList(): ReactElement {
           text={t('gpa.termLimit', {limit: TERM_LIMIT})}
         />
       )}
-      <FirstScreenful count={8}>{rows}</FirstScreenful>
+      <TopRowsFirst count={3}>{rows}</TopRowsFirst>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import {Fragment, ReactElement} from 'react';
 import {RowsCard, SectionHeading} from '../../components/card';
 import {IconName} from '../../components/icon';
-import {loadMarkdownLibraries} from '../../components/markdownText';
+import {warmUpMarkdown} from '../../components/markdownText';
 import {MenuRow} from '../../components/menuRow';
 import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
@@ -16,12 +16,9 @@ const CATEGORY_ICONS: Record<Guide['category'], IconName> = {
   postGraduation: 'school-outline',
 };
 
-// Wrapped, since reading the import would load it before this screen paints.
-const loadReader = () => loadMarkdownLibraries();
-
 export function GuidesScene({navigation}: SceneProps<'Guides'>): ReactElement {
   const {t, pick} = useWording();
-  useWarmUp(loadReader);
+  useWarmUp(() => warmUpMarkdown());
   return (
     <Page title={t('guides.title')}>
       {GUIDE_CATEGORIES.map(category => (

@@ -13,7 +13,7 @@ import {selectCountdown, selectProcedureDone} from '../../redux/selectors';
 import {isPressing} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';
-import {loadFormLibrary} from '../stay_details/stayForm';
+import {warmUpForm} from '../stay_details/stayForm';
 import {ExpiryCard} from './expiryCard';
 import {NextReminder} from './nextReminder';
 import {RegistrationCard} from './registrationCard';
@@ -56,8 +56,6 @@ function MissingDate({
   );
 }
 
-const loadForm = () => loadFormLibrary();
-
 export function StayOverviewScene(): ReactElement {
   const {t} = useWording();
   const navigation = useNavigation();
@@ -68,7 +66,7 @@ export function StayOverviewScene(): ReactElement {
   const registered = useTracker(state =>
     selectProcedureDone(state, 'registration'),
   );
-  useWarmUp(loadForm);
+  useWarmUp(() => warmUpForm());
   const openStay = () => navigation.navigate('Stay');
 
   const registrationCard = registration && !registered && (

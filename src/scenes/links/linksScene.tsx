@@ -1,5 +1,5 @@
 import {ReactElement} from 'react';
-import {FirstScreenful} from '../../components/belowTheFold';
+import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {RowsCard, SectionHeading} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
@@ -46,7 +46,7 @@ export function LinksScene({navigation}: SceneProps<'Links'>): ReactElement {
   ));
   return (
     <Page title={t('links.title')}>
-      <FirstScreenful count={2}>{groups}</FirstScreenful>
+      <TopRowsFirst count={1}>{groups}</TopRowsFirst>
     </Page>
   );
 }

@@ -1,5 +1,5 @@
 import {ReactElement, useCallback, useState} from 'react';
-import {BelowTheFold} from '../../components/belowTheFold';
+import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {useWording} from '../../components/wording';
 import {useTheme} from '../../styles/theme';
 import {Page} from '../shell/page';
@@ -42,9 +42,9 @@ export function PartTimeScene(): ReactElement {
         period={answers.period}
         bars={bars}
       />
-      <BelowTheFold>
+      <AfterFirstPaint>
         <WorkDetails answers={answers} onChange={change} />
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

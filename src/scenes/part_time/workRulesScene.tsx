@@ -1,7 +1,7 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../components/banner';
-import {BelowTheFold} from '../../components/belowTheFold';
+import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Bullets} from '../../components/bullets';
 import {Card, RowsCard} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
@@ -112,7 +112,6 @@ export function WorkRulesScene({
 }: SceneProps<'WorkRules'>): ReactElement {
   const wording = useWording();
   const {t, spell} = wording;
-  const [first, ...rest] = PROGRAMS;
   return (
     <Page title={t('work.rules.title')}>
       <Banner
@@ -132,14 +131,13 @@ export function WorkRulesScene({
       <Txt variant="row">
         {t('work.rules.table', {date: spell(bundledWorkRules().referenceDate)})}
       </Txt>
-      <ProgramTable program={first} />
-      <BelowTheFold>
-        {rest.map(program => (
+      <AfterFirstPaint>
+        {PROGRAMS.map(program => (
           <ProgramTable key={program} program={program} />
         ))}
         <RulesInWords />
         <Disclaimer />
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import {memo, ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {FirstScreenful} from '../../components/belowTheFold';
+import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
@@ -38,10 +38,10 @@ function PhaseCard({phase}: {phase: Phase}): ReactElement {
 
 export const Checklist = memo(function Checklist(): ReactElement {
   return (
-    <FirstScreenful count={1}>
+    <TopRowsFirst count={1}>
       {PHASES.map(phase => (
         <PhaseCard key={phase} phase={phase} />
       ))}
-    </FirstScreenful>
+    </TopRowsFirst>
   );
 });

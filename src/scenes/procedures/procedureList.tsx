@@ -1,15 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import {ReactElement} from 'react';
+import {memo, ReactElement} from 'react';
+import {useAfterFirstPaint} from '../../components/afterFirstPaint';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
-import {Procedure} from '../../models/procedure';
+import {Procedure, PROCEDURE_IDS} from '../../models/procedure';
 import {useTracker} from '../../redux/hooks';
 import {selectProcedureDone} from '../../redux/selectors';
 import {bundledProcedures} from '../../repositories/content';
 import {ProcedureStatus} from './procedureStatus';
 
-function ProcedureRow({procedure}: {procedure: Procedure}): ReactElement {
+const ProcedureRow = memo(function ProcedureRow({
+  procedure,
+}: {
+  procedure: Procedure;
+}): ReactElement {
   const {pick} = useWording();
   const navigation = useNavigation();
   const done = useTracker(state => selectProcedureDone(state, procedure.id));
@@ -23,13 +28,14 @@ function ProcedureRow({procedure}: {procedure: Procedure}): ReactElement {
       <ProcedureStatus procedure={procedure} done={done} />
     </MenuRow>
   );
-}
+});
 
 export function ProcedureList(): ReactElement {
+  const ids = useAfterFirstPaint() ? PROCEDURE_IDS : PROCEDURE_IDS.slice(0, 3);
   return (
     <RowsCard>
-      {Object.values(bundledProcedures()).map(procedure => (
-        <ProcedureRow key={procedure.id} procedure={procedure} />
+      {ids.map(id => (
+        <ProcedureRow key={id} procedure={bundledProcedures()[id]} />
       ))}
     </RowsCard>
   );

@@ -1,7 +1,7 @@
 import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../components/banner';
-import {BelowTheFold} from '../../components/belowTheFold';
+import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Bullets, KoreanName} from '../../components/bullets';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
@@ -66,13 +66,13 @@ export function ProcedureScene({route}: SceneProps<'Procedure'>): ReactElement {
       {procedure.warning && (
         <Banner accent="prepare" icon="alert" text={pick(procedure.warning)} />
       )}
-      <Card title={t('procedures.documents')} icon="file-document-outline">
-        <Bullets
-          items={pick(procedure.documents)}
-          koreanNames={procedure.documents.ko}
-        />
-      </Card>
-      <BelowTheFold>
+      <AfterFirstPaint>
+        <Card title={t('procedures.documents')} icon="file-document-outline">
+          <Bullets
+            items={pick(procedure.documents)}
+            koreanNames={procedure.documents.ko}
+          />
+        </Card>
         <Card
           title={t('procedures.office')}
           icon="office-building-marker-outline">
@@ -94,7 +94,7 @@ export function ProcedureScene({route}: SceneProps<'Procedure'>): ReactElement {
           <Bullets items={pick(procedure.notes)} />
         </Card>
         <Disclaimer />
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import {ReactElement, useState} from 'react';
 import {Linking, Platform} from 'react-native';
 import {expo} from '../../../app.json';
-import {BelowTheFold} from '../../components/belowTheFold';
+import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
@@ -76,14 +76,14 @@ export function SettingsScene(): ReactElement {
       <Card>
         <LanguageChoices />
       </Card>
-      <Card title={t('reminders.title')} icon="bell-outline">
-        <ReminderBanner testID="settings-reminder-banner" />
-        {REMINDER_TYPES.map(type => (
-          <ReminderSwitch key={type} type={type} />
-        ))}
-        <ReminderTime />
-      </Card>
-      <BelowTheFold>
+      <AfterFirstPaint>
+        <Card title={t('reminders.title')} icon="bell-outline">
+          <ReminderBanner testID="settings-reminder-banner" />
+          {REMINDER_TYPES.map(type => (
+            <ReminderSwitch key={type} type={type} />
+          ))}
+          <ReminderTime />
+        </Card>
         {Platform.OS === 'android' && (
           <Card title={t('settings.androidHelpTitle')} icon="help-circle">
             <Txt>{t('settings.androidHelpText')}</Txt>
@@ -103,7 +103,7 @@ export function SettingsScene(): ReactElement {
             {t('settings.credits')}
           </Txt>
         </Card>
-      </BelowTheFold>
+      </AfterFirstPaint>
     </Page>
   );
 }

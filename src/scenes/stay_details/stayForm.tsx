@@ -1,8 +1,15 @@
-import {FormikProps, FormikProvider, useFormik, useFormikContext} from 'formik';
+import {
+  FormikProps,
+  FormikProvider,
+  setIn,
+  useFormik,
+  useFormikContext,
+} from 'formik';
 import {memo, ReactElement, ReactNode, useCallback} from 'react';
 import {Button, ButtonProps} from '../../components/button';
 import {Card} from '../../components/card';
 import {PickerField} from '../../components/pickerField';
+import {warmUpPicker} from '../../components/pickerInput';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {Program, StayDetails} from '../../models/profile';
@@ -14,7 +21,11 @@ import {ProgramChoices} from './programChoices';
 
 type Form = FormikProps<StayDetails>;
 
-export const loadFormLibrary = (): unknown => useFormik;
+export function warmUpForm(): void {
+  // Formik loads its helpers at their first call.
+  setIn({}, 'program', null);
+  warmUpPicker();
+}
 
 /** Only the parts that read the form are redrawn when it changes. */
 export function StayForm({children}: {children: ReactNode}): ReactElement {

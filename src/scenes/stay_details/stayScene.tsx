@@ -1,4 +1,5 @@
 import {ReactElement, useCallback, useEffect, useRef, useState} from 'react';
+import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {Dialog} from '../../components/dialog';
 import {ActionBar} from '../../components/frame';
@@ -76,7 +77,9 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
           </ActionBar>
         }>
         <StayFields withRegistration />
-        <ClearAllData onCleared={startAfresh} />
+        <AfterFirstPaint>
+          <ClearAllData onCleared={startAfresh} />
+        </AfterFirstPaint>
       </Page>
       <DiscardGuard finished={finished} />
     </StayForm>

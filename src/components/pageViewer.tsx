@@ -1,5 +1,4 @@
 import {ReactElement, useRef, useState} from 'react';
-import {Platform} from 'react-native';
 import {WebView} from 'react-native-webview';
 import {showToast} from '../managers/toast';
 import {layout} from '../styles/layout';
@@ -76,17 +75,3 @@ export function PageViewer({
     />
   );
 }
-
-/** Android drops the cookies of visited sites only when an incognito view is made. */
-export function CookieEraser(): ReactElement | null {
-  return Platform.OS === 'android' ? (
-    <WebView
-      testID="cookie-eraser"
-      incognito
-      source={{html: ''}}
-      containerStyle={UNSEEN}
-    />
-  ) : null;
-}
-
-const UNSEEN = {position: 'absolute', width: 1, height: 1, opacity: 0} as const;

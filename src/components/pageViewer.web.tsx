@@ -17,6 +17,3 @@ export function PageViewer({url}: PageViewerProps): ReactElement {
     </ScrollBody>
   );
 }
-
-/** Sites open in the browser's own tabs, so the app holds none of their cookies. */
-export const CookieEraser = (): null => null;

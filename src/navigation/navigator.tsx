@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {memo, ReactElement, useMemo} from 'react';
 import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
+import {useTracker} from '../redux/hooks';
 import {ContactsScene} from '../scenes/contacts/contactsScene';
 import {ConverterScene} from '../scenes/gpa/converterScene';
 import {TermScene} from '../scenes/gpa/termScene';
@@ -30,6 +31,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export const Navigator = memo(function Navigator(): ReactElement {
   const {palette} = useTheme();
+  const erasures = useTracker(state => state.storage.erasures);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -54,19 +56,25 @@ export const Navigator = memo(function Navigator(): ReactElement {
       <Stack.Navigator
         screenOptions={{headerShown: false}}
         screenLayout={sceneLayout}>
-        <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Screen name="Stay" getComponent={() => StayScene} />
-        <Stack.Screen name="Procedure" getComponent={() => ProcedureScene} />
-        <Stack.Screen name="WorkRules" getComponent={() => WorkRulesScene} />
-        <Stack.Screen name="GpaConverter" getComponent={() => ConverterScene} />
-        <Stack.Screen name="GpaTerms" getComponent={() => TermsScene} />
-        <Stack.Screen name="GpaTerm" getComponent={() => TermScene} />
-        <Stack.Screen name="Guides" getComponent={() => GuidesScene} />
-        <Stack.Screen name="Guide" getComponent={() => GuideScene} />
-        <Stack.Screen name="Contacts" getComponent={() => ContactsScene} />
-        <Stack.Screen name="Links" getComponent={() => LinksScene} />
-        <Stack.Screen name="Link" getComponent={() => LinkScene} />
-        <Stack.Screen name="Settings" getComponent={() => SettingsScene} />
+        {/* A new key starts again from Home, so that no screen remembers what was typed in it. */}
+        <Stack.Group navigationKey={`cleared-${erasures}`}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="Stay" getComponent={() => StayScene} />
+          <Stack.Screen name="Procedure" getComponent={() => ProcedureScene} />
+          <Stack.Screen name="WorkRules" getComponent={() => WorkRulesScene} />
+          <Stack.Screen
+            name="GpaConverter"
+            getComponent={() => ConverterScene}
+          />
+          <Stack.Screen name="GpaTerms" getComponent={() => TermsScene} />
+          <Stack.Screen name="GpaTerm" getComponent={() => TermScene} />
+          <Stack.Screen name="Guides" getComponent={() => GuidesScene} />
+          <Stack.Screen name="Guide" getComponent={() => GuideScene} />
+          <Stack.Screen name="Contacts" getComponent={() => ContactsScene} />
+          <Stack.Screen name="Links" getComponent={() => LinksScene} />
+          <Stack.Screen name="Link" getComponent={() => LinkScene} />
+          <Stack.Screen name="Settings" getComponent={() => SettingsScene} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

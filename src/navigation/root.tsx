@@ -2,6 +2,7 @@ import {hide as hideSplash} from 'expo-splash-screen';
 import {ReactElement, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {AfterFirstPaint} from '../components/afterFirstPaint';
+import {CookieEraser} from '../components/cookieEraser';
 import {ToastHost} from '../components/toastHost';
 import {useWording, WordingProvider} from '../components/wording';
 import {describeDocument} from '../managers/documentLanguage';
@@ -29,11 +30,17 @@ function CurrentStage(): ReactElement {
 /** What follows the first paint: toasts, reminders and the other tables. */
 function RestOfLaunch(): ReactElement {
   const dispatch = useTrackerDispatch();
+  const erasures = useTracker(state => state.storage.erasures);
   useEffect(() => {
     hideSplash();
     void dispatch(openStoredData());
   }, [dispatch]);
-  return <ToastHost />;
+  return (
+    <>
+      <ToastHost />
+      {erasures > 0 && <CookieEraser key={erasures} />}
+    </>
+  );
 }
 
 export function Root(): ReactElement | null {

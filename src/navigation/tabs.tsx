@@ -1,5 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {ReactElement} from 'react';
+import {useWarmUp} from '../components/warmUp';
+import {bundledProcedures, bundledWorkRules} from '../repositories/content';
 import {StayOverviewScene} from '../scenes/home/stayOverviewScene';
 import {InfoScene} from '../scenes/info/infoScene';
 import {PartTimeScene} from '../scenes/part_time/partTimeScene';
@@ -11,6 +13,12 @@ import {TabBar} from './tabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactElement {
+  useWarmUp(() => [
+    ProceduresScene,
+    bundledProcedures(),
+    PartTimeScene,
+    bundledWorkRules(),
+  ]);
   return (
     <Tab.Navigator
       screenLayout={sceneLayout}

@@ -10,6 +10,8 @@ interface StorageState {
   damagedText: LoadedTables['damagedText'];
   damageNotice: boolean;
   writeFailed: boolean;
+  /** Times that all data has been cleared since launch. */
+  erasures: number;
 }
 
 const initialState: StorageState = {
@@ -18,6 +20,7 @@ const initialState: StorageState = {
   damagedText: {},
   damageNotice: false,
   writeFailed: false,
+  erasures: 0,
 };
 
 export const storageSlice = createSlice({
@@ -54,10 +57,11 @@ export const storageSlice = createSlice({
     writesEnded(state, {payload: succeeded}: PayloadAction<boolean>) {
       state.writeFailed = !succeeded;
     },
-    erased: (_, {payload}: PayloadAction<Tables>): StorageState => ({
+    erased: (state, {payload}: PayloadAction<Tables>): StorageState => ({
       ...initialState,
       groups: {stay: 'ready', checklist: 'ready', gpa: 'ready'},
       saved: payload,
+      erasures: state.erasures + 1,
     }),
     eraseFailed(state) {
       for (const name of Object.keys(state.saved) as TableName[]) {

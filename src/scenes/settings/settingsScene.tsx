@@ -1,4 +1,4 @@
-import {ReactElement, useState} from 'react';
+import {memo, ReactElement, useDeferredValue, useState} from 'react';
 import {Linking, Platform} from 'react-native';
 import {expo} from '../../../app.json';
 import {AfterFirstPaint} from '../../components/afterFirstPaint';
@@ -8,7 +8,7 @@ import {Disclaimer} from '../../components/disclaimer';
 import {PickerField} from '../../components/pickerField';
 import {SwitchRow} from '../../components/switchRow';
 import {Txt} from '../../components/txt';
-import {useWording} from '../../components/wording';
+import {useWording, WordingProvider} from '../../components/wording';
 import {REMINDER_TYPES, ReminderType} from '../../models/reminder';
 import {editProfile} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
@@ -69,40 +69,53 @@ function ReminderTime(): ReactElement {
   );
 }
 
-export function SettingsScene(): ReactElement {
+const OtherSettings = memo(function OtherSettings(): ReactElement {
   const {t} = useWording();
+  return (
+    <>
+      {' '}
+      <Card title={t('reminders.title')} icon="bell-outline">
+        <ReminderBanner testID="settings-reminder-banner" />
+        {REMINDER_TYPES.map(type => (
+          <ReminderSwitch key={type} type={type} />
+        ))}
+        <ReminderTime />
+      </Card>
+      {Platform.OS === 'android' && (
+        <Card title={t('settings.androidHelpTitle')} icon="help-circle">
+          <Txt>{t('settings.androidHelpText')}</Txt>
+          <Button
+            kind="secondary"
+            label={t('reminders.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        </Card>
+      )}
+      <Card title={t('settings.about')} icon="information-outline">
+        <Txt variant="row">{`${t('appName')} ${expo.version}`}</Txt>
+        <Txt>{t('common.privacy')}</Txt>
+        <Txt>{t('settings.machineWritten')}</Txt>
+        <Disclaimer />
+        <Txt variant="caption" ink="muted">
+          {t('settings.credits')}
+        </Txt>
+      </Card>
+    </>
+  );
+});
+
+export function SettingsScene(): ReactElement {
+  const {t, language} = useWording();
   return (
     <Page title={t('settings.title')}>
       <Card>
         <LanguageChoices />
       </Card>
       <AfterFirstPaint>
-        <Card title={t('reminders.title')} icon="bell-outline">
-          <ReminderBanner testID="settings-reminder-banner" />
-          {REMINDER_TYPES.map(type => (
-            <ReminderSwitch key={type} type={type} />
-          ))}
-          <ReminderTime />
-        </Card>
-        {Platform.OS === 'android' && (
-          <Card title={t('settings.androidHelpTitle')} icon="help-circle">
-            <Txt>{t('settings.androidHelpText')}</Txt>
-            <Button
-              kind="secondary"
-              label={t('reminders.openSettings')}
-              onPress={() => Linking.openSettings()}
-            />
-          </Card>
-        )}
-        <Card title={t('settings.about')} icon="information-outline">
-          <Txt variant="row">{`${t('appName')} ${expo.version}`}</Txt>
-          <Txt>{t('common.privacy')}</Txt>
-          <Txt>{t('settings.machineWritten')}</Txt>
-          <Disclaimer />
-          <Txt variant="caption" ink="muted">
-            {t('settings.credits')}
-          </Txt>
-        </Card>
+        {/* The title and the choice show a new language first. */}
+        <WordingProvider language={useDeferredValue(language)}>
+          <OtherSettings />
+        </WordingProvider>
       </AfterFirstPaint>
     </Page>
   );

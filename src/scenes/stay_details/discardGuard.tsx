@@ -4,7 +4,7 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import {useFormikContext} from 'formik';
-import {ReactNode, RefObject, useState} from 'react';
+import {ReactNode, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Button} from '../../components/button';
 import {Dialog} from '../../components/dialog';
@@ -13,12 +13,8 @@ import {StayDetails} from '../../models/profile';
 import {useTracker} from '../../redux/hooks';
 import {selectStayDetails} from '../../redux/selectors';
 
-/** Asks before edits are left unsaved, unless the screen is `finished` with them. */
-export function DiscardGuard({
-  finished,
-}: {
-  finished: RefObject<boolean>;
-}): ReactNode {
+/** Asks before edits are left unsaved. */
+export function DiscardGuard(): ReactNode {
   const {t} = useWording();
   const navigation = useNavigation();
   const {values} = useFormikContext<StayDetails>();
@@ -26,9 +22,7 @@ export function DiscardGuard({
     state => !shallowEqual(selectStayDetails(state), values),
   );
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
-  usePreventRemove(edited, ({data: {action}}) =>
-    finished.current ? navigation.dispatch(action) : setHeldExit(action),
-  );
+  usePreventRemove(edited, ({data}) => setHeldExit(data.action));
   return (
     heldExit && (
       <Dialog

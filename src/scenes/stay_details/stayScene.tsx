@@ -1,16 +1,17 @@
-import {ReactElement, useCallback, useEffect, useRef, useState} from 'react';
+import {ReactElement, useCallback, useEffect, useState} from 'react';
 import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
+import {ConfirmButton} from '../../components/confirmButton';
 import {Dialog} from '../../components/dialog';
 import {ActionBar} from '../../components/frame';
 import {useWording} from '../../components/wording';
 import {SceneProps} from '../../navigation/routes';
+import {clearAllData} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {reminderEvents} from '../../redux/reducers/remindersSlice';
 import {askForReminders} from '../../redux/reminderTasks';
 import {selectShouldOfferReminders} from '../../redux/selectors';
 import {Page} from '../shell/page';
-import {ClearAllData} from './clearAllData';
 import {DiscardGuard} from './discardGuard';
 import {RefusalNote, StayFields, StayForm, SubmitButton} from './stayForm';
 
@@ -56,16 +57,11 @@ function SaveButton({onDone}: {onDone: () => void}): ReactElement {
 
 export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
   const {t} = useWording();
-  const finished = useRef(false);
-  const showHome = useCallback(() => {
-    finished.current = true;
-    navigation.popTo('Tabs', {screen: 'Home'});
-  }, [navigation]);
-  function startAfresh(): void {
-    finished.current = true;
-    // Fresh routes, so that no tab remembers what was typed in it.
-    navigation.reset({routes: [{name: 'Tabs'}]});
-  }
+  const dispatch = useTrackerDispatch();
+  const showHome = useCallback(
+    () => navigation.popTo('Tabs', {screen: 'Home'}),
+    [navigation],
+  );
   return (
     <StayForm>
       <Page
@@ -78,10 +74,17 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
         }>
         <StayFields withRegistration />
         <AfterFirstPaint>
-          <ClearAllData onCleared={startAfresh} />
+          <ConfirmButton
+            testID="clear-data"
+            confirmTestID="confirm-clear"
+            label={t('stay.clear')}
+            question={t('stay.clearTitle')}
+            consequence={t('stay.clearText')}
+            onConfirm={() => dispatch(clearAllData())}
+          />
         </AfterFirstPaint>
       </Page>
-      <DiscardGuard finished={finished} />
+      <DiscardGuard />
     </StayForm>
   );
 }

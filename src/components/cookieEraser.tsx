@@ -1,0 +1,2 @@
+/** Only Android keeps the cookies of an incognito view. */
+export const CookieEraser = (): null => null;

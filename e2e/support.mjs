@@ -99,7 +99,7 @@ export async function tap(page, ...testIds) {
 }
 
 /** Each route, what shows once it is drawn, and what to do to unfold the rest. */
-const SCREENS = [
+export const SCREENS = [
   ['/', 'timeline'],
   ['/stay', 'clear-data'],
   ['/procedures', 'procedure-registration'],

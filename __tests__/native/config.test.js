@@ -37,6 +37,21 @@ test('permissions that are not needed are removed', () => {
   ]);
 });
 
+test('what the libraries would add for push and badges is removed', () => {
+  const removed = manifest['uses-permission']
+    .filter(({$}) => $['tools:node'] === 'remove')
+    .map(({$}) => $['android:name']);
+  expect(removed).toEqual(
+    expect.arrayContaining([
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.sec.android.provider.badge.permission.WRITE',
+    ]),
+  );
+  expect(
+    Object.keys(ios.infoPlist).filter(key => /UsageDescription$/.test(key)),
+  ).toEqual([]);
+});
+
 test('both platforms may ask for the dialer', () => {
   expect(ios.infoPlist.LSApplicationQueriesSchemes).toContain('tel');
   expect(

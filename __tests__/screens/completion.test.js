@@ -79,3 +79,10 @@ test('a note past 500 characters is refused and stays in its field', async () =>
   expect(see('note-get-visa')).toHaveDisplayValue('가'.repeat(503));
   expect(stored('checklistStates')[0].note).toHaveLength(500);
 });
+
+test('an office shows its Korean name beside the translation', async () => {
+  await launchWith({}, 'procedures/registration');
+  const {office} = require('../../src/content/procedures/registration.json');
+  expect(screen.getByText(office.en)).toBeVisible();
+  expect(screen.getByText(office.ko)).toBeVisible();
+});

@@ -82,3 +82,13 @@ test('50 courses and 100 terms are the limits', async () => {
   await restart('gpa/terms');
   expect(screen.getByText(/limit of 100 terms/)).toBeVisible();
 });
+
+test('a new term starts on the 4.5 scale, and a letter follows a change of scale', async () => {
+  await launchWith({}, 'gpa/terms');
+  await tap('add-term');
+  expect(see('term-scale-4.5')).toBeChecked();
+  await tap('add-course', 'term-scale-4.3');
+  await type('course-credits', '3');
+  await type('course-grade', 'A+');
+  expect(see('term-gpa')).toHaveTextContent('4.30');
+});

@@ -94,9 +94,50 @@ test('entry 85 days ago, saved twice quickly, leaves D-1 alone', async () => {
   });
 });
 
-test('only Android has the help entry', async () => {
+test('only Android has the help entry, which opens the system settings', async () => {
   await launchWith({}, 'settings');
-  expect(screen.queryByText(/Battery saving/) !== null).toBe(
-    Platform.OS === 'android',
-  );
+  const android = Platform.OS === 'android';
+  expect(screen.queryByText(/Battery saving/) !== null).toBe(android);
+  await tap(...screen.queryAllByText('Open system settings'));
+  expect(Linking.openSettings).toHaveBeenCalledTimes(android ? 1 : 0);
+});
+
+describe('a reminder that the system still holds after its time', () => {
+  async function returnAt(time) {
+    jest.setSystemTime(new Date(time));
+    await comeBack();
+    await comeBack();
+    return phone.delivered.map(({content}) => content.data.procedureId);
+  }
+
+  beforeEach(() => launchWith({expiryDate: '2027-01-13'}));
+
+  test('is shown once when the app opens on Android, where alarms run late', async () => {
+    expect(await returnAt('2027-01-06T09:10:00+09:00')).toEqual(
+      Platform.OS === 'android' ? ['extension'] : [],
+    );
+    expect(phone.pending.size).toBe(0);
+  });
+
+  test('is not shown again if it was delivered', async () => {
+    phone.pending.clear();
+    expect(await returnAt('2027-01-06T09:10:00+09:00')).toEqual([]);
+  });
+
+  test('is dropped the next day, when its count would be wrong', async () => {
+    expect(await returnAt('2027-01-07T00:10:00+09:00')).toEqual([]);
+  });
+});
+
+test('moving the time to earlier today fires nothing', async () => {
+  await launchWith({expiryDate: '2027-01-13'}, 'settings');
+  await pickInstant('reminder-time', new Date('2027-01-06T07:00:00+09:00'));
+  expect([phone.delivered, phone.pending.size]).toEqual([[], 0]);
+});
+
+test('reminders work in Expo Go, which has no channels', async () => {
+  Object.assign(phone, {inExpoGo: true, permission: NEVER_ASKED});
+  await launchWith({expiryDate: '2027-01-26'});
+  await tapText('Allow reminders');
+  expect(pendingTimes()).toEqual({'expiry-7': '2027-01-19T00:00:00.000Z'});
 });

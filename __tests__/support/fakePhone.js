@@ -1,4 +1,7 @@
 // Stand-ins for the native modules, over one state that outlives an app restart.
+import {useImperativeHandle, createElement} from 'react';
+import {Platform} from 'react-native';
+
 export const phone = {};
 
 export function resetPhone() {
@@ -17,6 +20,11 @@ export function resetPhone() {
     lastTap: null,
     tapListeners: new Set(),
     connected: true,
+    connectionType: 'wifi',
+    inExpoGo: false,
+    insets: {top: 0, bottom: 0, left: 0, right: 0},
+    /** Scripts and commands sent to the web view. */
+    viewerCalls: [],
     clipboard: null,
     androidPicker: null,
   });
@@ -28,6 +36,15 @@ const call =
   (operation, act) =>
   async (...args) => {
     await phone.beforeCall(operation, args[0]);
+    return act(...args);
+  };
+
+const channelCall =
+  act =>
+  async (...args) => {
+    if (phone.inExpoGo) {
+      throw new Error('no channel provider');
+    }
     return act(...args);
   };
 
@@ -50,17 +67,29 @@ export const notifications = {
     phone.prompts += 1;
     phone.permission = phone.promptAnswer;
   }),
-  getNotificationChannelAsync: async () => phone.channel,
+  getNotificationChannelAsync: channelCall(() => phone.channel),
   // As on Android, only the name of an existing channel can change.
-  setNotificationChannelAsync: async (id, channel) => {
+  setNotificationChannelAsync: channelCall((id, channel) => {
     phone.channel = {
       id,
       ...channel,
       importance: phone.channel?.importance ?? channel.importance,
     };
-  },
+  }),
+  // A trigger without a type fires at once.
   scheduleNotificationAsync: call('schedule', request =>
-    phone.pending.set(request.identifier, request),
+    request.trigger.type
+      ? phone.pending.set(request.identifier, request)
+      : phone.delivered.push(request),
+  ),
+  getAllScheduledNotificationsAsync: call('pending', () =>
+    [...phone.pending.values()].map(({identifier, trigger}) => ({
+      identifier,
+      trigger:
+        Platform.OS === 'android'
+          ? {type: 'date', value: trigger.date.getTime()}
+          : {type: 'timeInterval'},
+    })),
   ),
   cancelScheduledNotificationAsync: call('cancel', id =>
     phone.pending.delete(id),
@@ -84,7 +113,10 @@ export const localization = {
 
 export const netInfo = {
   configure: settings => (phone.netInfoSettings = settings),
-  refresh: async () => ({isConnected: phone.connected}),
+  refresh: async () => ({
+    isConnected: phone.connected,
+    type: phone.connectionType,
+  }),
 };
 
 export const clipboard = {
@@ -99,3 +131,11 @@ export const datePicker = {
   default: 'DateTimePicker',
   DateTimePickerAndroid: {open: props => (phone.androidPicker = props)},
 };
+
+export function WebView({ref, ...props}) {
+  useImperativeHandle(ref, () => ({
+    goBack: () => phone.viewerCalls.push('goBack'),
+    injectJavaScript: script => phone.viewerCalls.push(script),
+  }));
+  return createElement('WebView', props);
+}

@@ -19,10 +19,26 @@ jest.mock('expo-clipboard', () => require('./fakePhone').clipboard);
 jest.mock('expo-font', () => ({useFonts: () => [true, null]}));
 jest.mock('expo-localization', () => require('./fakePhone').localization);
 jest.mock('expo-notifications', () => require('./fakePhone').notifications);
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+jest.mock('expo-splash-screen', () => ({hide: jest.fn()}));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => require('./fakePhone').phone.inExpoGo,
+}));
+jest.mock('react-native-safe-area-context', () => {
+  const library = require('react-native-safe-area-context/jest/mock').default;
+  const {createElement} = require('react');
+  return {
+    ...library,
+    SafeAreaProvider: ({children}) =>
+      createElement(
+        library.SafeAreaProvider,
+        {initialMetrics: {insets: require('./fakePhone').phone.insets}},
+        children,
+      ),
+  };
+});
+jest.mock('react-native-webview', () => ({
+  WebView: require('./fakePhone').WebView,
+}));
 
 beforeEach(() => require('./fakePhone').resetPhone());

@@ -1,5 +1,6 @@
 import {ReactElement, ReactNode} from 'react';
 import {
+  Platform,
   Pressable,
   PressableProps,
   StyleProp,
@@ -9,15 +10,33 @@ import {
 import {SIZE} from '../styles/sizes';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
+// In a browser, only a button answers the space bar by itself.
+const onSpace = (press: () => void) => (event: KeyboardEvent) => {
+  if (event.key === ' ') {
+    event.preventDefault();
+    press();
+  }
+};
+
 /** A target big enough for a thumb, which shows that it is pressed. */
-export function Tappable({style, ...rest}: Props): ReactElement {
+export function Tappable({
+  style,
+  role = 'button',
+  ...rest
+}: Props): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={role}
+      onKeyDown={
+        Platform.OS === 'web' && role !== 'button'
+          ? onSpace(rest.onPress)
+          : undefined
+      }
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
       {...rest}
     />

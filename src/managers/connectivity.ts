@@ -1,14 +1,16 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, {NetInfoState} from '@react-native-community/netinfo';
+import {Platform} from 'react-native';
 
 // By default NetInfo probes a Google address every minute.
 NetInfo.configure({reachabilityShouldRun: () => false});
 
-/**
- * An unknown state counts as online: the page's own load then decides. Android
- * reports it as not connected for a moment after NetInfo starts.
- */
+// A phone reports "not connected" for a moment after NetInfo starts, with no type yet.
+const isKnown = ({type}: NetInfoState): boolean =>
+  type !== 'unknown' || Platform.OS === 'web';
+
+/** An unknown state counts as online: the page's own load then decides. */
 export const isOffline = (): Promise<boolean> =>
   NetInfo.refresh().then(
-    state => state.isConnected === false && state.type !== 'unknown',
+    state => state.isConnected === false && isKnown(state),
     () => false,
   );

@@ -63,6 +63,7 @@ export function TabBar({
   const styles = useStyles();
   return (
     <View
+      testID="tab-bar"
       role="navigation"
       style={[
         styles.bar,

@@ -31,7 +31,7 @@ export type Allowance =
   | {kind: 'notPermitted'; row: WorkRule}
   | {kind: 'unknown'; reason: 'levelUnsure' | 'noRow'; row?: undefined};
 
-export const findWorkRule = (
+const findWorkRule = (
   book: WorkRulebook,
   program: Program,
   proficiencyMet: boolean,

@@ -9,6 +9,9 @@ declare module 'react-native' {
   interface TextInputProps {
     'aria-invalid'?: boolean;
   }
+  interface PressableProps {
+    onKeyDown?: (event: KeyboardEvent) => void;
+  }
   interface ModalProps {
     'aria-label'?: string;
   }

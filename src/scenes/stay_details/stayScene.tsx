@@ -64,6 +64,8 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
   );
   return (
     <StayForm>
+      {/* First, so that it has seen a save by the time the page leaves. */}
+      <DiscardGuard />
       <Page
         title={t('stay.title')}
         footer={
@@ -84,7 +86,6 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
           />
         </AfterFirstPaint>
       </Page>
-      <DiscardGuard />
     </StayForm>
   );
 }

@@ -1,0 +1,53 @@
+import {act, screen} from '@testing-library/react-native';
+import {hide} from 'expo-splash-screen';
+import {phone} from '../support/fakePhone';
+import {launch, launchWith, see, tap, wait} from '../support/student';
+
+test('content clears the notch, the home bar and the sides', async () => {
+  phone.insets = {top: 47, bottom: 34, left: 11, right: 12};
+  await launchWith({});
+  expect(see('title-bar')).toHaveStyle({paddingTop: 47, paddingLeft: 11});
+  expect(see('page-body')).toHaveStyle({paddingBottom: 0, paddingRight: 12});
+  expect(see('tab-bar')).toHaveStyle({paddingBottom: 34, paddingLeft: 11});
+  await tap('edit-dates');
+  expect(see('page-body')).toHaveStyle({paddingBottom: 34});
+});
+
+test('the chosen tab is announced as selected', async () => {
+  await launchWith({});
+  await tap('tab-info');
+  expect(see('tab-info')).toBeSelected();
+  expect(see('tab-home')).not.toBeSelected();
+});
+
+test('the splash screen stays until there is something to see', async () => {
+  let finishReading;
+  const reading = new Promise(resolve => (finishReading = resolve));
+  phone.beforeCall = () => reading;
+  hide.mockClear();
+  await launch();
+  expect(hide).not.toHaveBeenCalled();
+  await act(async () => finishReading());
+  await wait();
+  expect(see('setup')).toBeVisible();
+  expect(hide).toHaveBeenCalled();
+});
+
+test('a new language reaches the screens underneath', async () => {
+  await launchWith({}, 'settings');
+  for (const name of [
+    '한국어',
+    'English',
+    '简体中文',
+    '繁體中文',
+    'Tiếng Việt',
+    '日本語',
+  ]) {
+    expect(screen.getByRole('radio', {name})).toBeVisible();
+  }
+  await tap('language-ko');
+  expect(see('remind-expiry')).not.toHaveTextContent(/[a-z]{3}/);
+  await tap('back');
+  expect(see('add-dates')).not.toHaveTextContent(/[a-z]{3}/);
+  expect(see('tab-home')).toHaveAccessibleName('홈');
+});

@@ -1,0 +1,44 @@
+import {expect, test} from '@playwright/test';
+import {readdirSync, readFileSync} from 'node:fs';
+import {startBundle} from './fakeRuntime.mjs';
+import {GRADES, SCREENS} from './support.mjs';
+
+const DAY = 86_400_000;
+const SEOUL = 9 * 3_600_000;
+
+function readBundle(platform) {
+  const folder = `build/phones-js/_expo/static/js/${platform}`;
+  return readFileSync(`${folder}/${readdirSync(folder)[0]}`, 'utf8');
+}
+
+// Modules load lazily only in these bundles, so only they can show a fault in that order.
+for (const platform of ['android', 'ios']) {
+  test(`the ${platform} bundle starts, reminds, and opens every screen`, async () => {
+    const expiryDate = new Date(Date.now() + SEOUL + 20 * DAY)
+      .toISOString()
+      .slice(0, 10);
+    const phone = startBundle(readBundle(platform), {
+      ...GRADES,
+      profile: {expiryDate, program: 'bachelor', onboarded: true},
+    });
+    await expect.poll(() => phone.read('stay-status')).toBe('Urgent');
+    await expect
+      .poll(() => phone.scheduled)
+      .toEqual({
+        'expiry-7': {
+          type: 'date',
+          timestamp: Date.parse(`${expiryDate}T09:00+09:00`) - 7 * DAY,
+          channelId: 'deadlines',
+        },
+      });
+    expect(phone.splashShown).toBe(false);
+    for (const [path, landmark, unfold] of SCREENS) {
+      phone.openLink(`staytracker:/${path}`);
+      await expect
+        .poll(() => phone.read(unfold ? 'page-scroll' : landmark), path)
+        .toBeDefined();
+    }
+    expect(phone.read('work-result')).toBe('Check with your school');
+    expect(phone.errors).toEqual([]);
+  });
+}

@@ -1,6 +1,6 @@
 import {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Circle from 'react-native-progress/Circle';
+import {ProgressCircle} from 'react-native-progress/Circle';
 import {Accent} from '../styles/palette';
 import {useTheme} from '../styles/theme';
 
@@ -20,8 +20,7 @@ export function Ring({share, accent, children}: Props): ReactElement {
   return (
     <View style={[styles.ring, {width: size, minHeight: size}]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Circle
-          animated={false}
+        <ProgressCircle
           progress={Math.min(Math.max(share, 0), 1)}
           size={size}
           thickness={THICKNESS}

@@ -103,7 +103,6 @@ interface BodyProps {
 }
 
 export function ScrollBody({stickyIndex, children}: BodyProps): ReactElement {
-  const styles = useStyles();
   return (
     <KeyboardScroll
       testID="page-scroll"
@@ -112,7 +111,7 @@ export function ScrollBody({stickyIndex, children}: BodyProps): ReactElement {
       stickyHeaderIndices={
         stickyIndex === undefined ? undefined : [stickyIndex]
       }
-      contentContainerStyle={[layout.column, styles.content]}>
+      contentContainerStyle={[layout.column, layout.pageBody]}>
       {children}
     </KeyboardScroll>
   );
@@ -140,5 +139,4 @@ const useStyles = themedSheet(palette => ({
   title: {padding: 4},
   indented: {paddingLeft: SIZE.pagePadding - 4},
   actions: {paddingHorizontal: SIZE.pagePadding, paddingVertical: 8, gap: 4},
-  content: {padding: SIZE.pagePadding, paddingTop: SIZE.gap, gap: SIZE.gap},
 }));

@@ -1,5 +1,5 @@
 import {hide as hideSplash} from 'expo-splash-screen';
-import {ReactElement, useEffect} from 'react';
+import {ReactElement, useDeferredValue, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {AfterFirstPaint} from '../components/afterFirstPaint';
 import {CookieEraser} from '../components/cookieEraser';
@@ -20,7 +20,10 @@ function CurrentStage(): ReactElement {
   const {t, language} = useWording();
   const readable = useTracker(state => state.storage.groups.stay === 'ready');
   const onboarded = useTracker(state => selectProfile(state).onboarded);
-  useEffect(() => describeDocument(language, t('appName')), [language, t]);
+  // This restyles the whole document, so the new wording goes first.
+  const settled = useDeferredValue(language);
+  const title = useDeferredValue(t('appName'));
+  useEffect(() => describeDocument(settled, title), [settled, title]);
   if (!readable) {
     return <UnreadableScene />;
   }

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {Allow, parse as parseCutOff} from 'partial-json';
 import {ObjectSchema, Schema} from 'yup';
 import {pause} from '../utils/pause';
@@ -22,10 +23,26 @@ function readJson(text: string, openPart: number): Salvaged<unknown> {
   }
 }
 
+type FieldChecks = Record<string, (value: unknown) => boolean>;
+
+/** Yup is slow and values repeat from row to row, so each is judged once. */
+function fieldChecks<Row extends object>(
+  schema: ObjectSchema<Row>,
+): FieldChecks {
+  return Object.fromEntries(
+    Object.entries(schema.fields).map(([key, field]) => [
+      key,
+      weakMapMemoize((value: unknown) =>
+        (field as Schema).isValidSync(value, {strict: true}),
+      ),
+    ]),
+  );
+}
+
 /** A bad field takes its default; the row is lost only if that field has none. */
 function checkRow<Row extends object>(
   raw: unknown,
-  schema: ObjectSchema<Row>,
+  checks: FieldChecks,
   defaults: Partial<Row>,
 ): Salvaged<Row | null> {
   if (typeof raw !== 'object' || raw === null || Array.isArray(raw)) {
@@ -36,9 +53,9 @@ function checkRow<Row extends object>(
   const row: Record<string, unknown> = {};
   const keys = Object.keys(raw);
   let damaged =
-    keys.length === 0 || keys.some(key => !Object.hasOwn(schema.fields, key));
-  for (const [key, field] of Object.entries(schema.fields)) {
-    if ((field as Schema).isValidSync(given[key], {strict: true})) {
+    keys.length === 0 || keys.some(key => !Object.hasOwn(checks, key));
+  for (const [key, isValid] of Object.entries(checks)) {
+    if (isValid(given[key])) {
       row[key] = given[key];
     } else if (key in fallback) {
       row[key] = fallback[key];
@@ -59,7 +76,7 @@ export function salvageObject<Row extends object>(
     return {value: defaults, damaged: false};
   }
   const json = readJson(text, Allow.OBJ);
-  const row = checkRow(json.value, schema, defaults);
+  const row = checkRow<Row>(json.value, fieldChecks(schema), defaults);
   return {value: row.value ?? defaults, damaged: json.damaged || row.damaged};
 }
 
@@ -73,10 +90,11 @@ export async function salvageRows<Row extends object>(
   if (!Array.isArray(json.value)) {
     return {value: [], damaged: true};
   }
+  const checks = fieldChecks(schema);
   const rows = new Map<unknown, Row>();
   let damaged = json.damaged;
   for (const [index, raw] of json.value.entries()) {
-    const row = checkRow(raw, schema, defaults);
+    const row = checkRow(raw, checks, defaults);
     if (row.value && !rows.has(row.value[idField])) {
       rows.set(row.value[idField], row.value);
     }

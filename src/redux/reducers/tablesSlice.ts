@@ -1,4 +1,4 @@
-import {createSlice, PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, PayloadAction} from '@reduxjs/toolkit';
 import {ChecklistState, UNTOUCHED_ITEM} from '../../models/checklist';
 import {COURSE_LIMIT, GpaCourse, GpaTerm, TERM_LIMIT} from '../../models/gpa';
 import {Language} from '../../models/language';
@@ -30,11 +30,14 @@ function untick(tables: Tables, id: ProcedureId): void {
   }
 }
 
+/** Searching a draft wraps each row in a proxy, which is slow with hundreds of courses. */
+const unwrapped = <Row>(rows: Row[]): Row[] => original<unknown>(rows) as Row[];
+
 function patchRow<Row extends {id: string}>(
   rows: Row[],
   patch: Partial<Row>,
 ): void {
-  const row = rows.find(({id}) => id === patch.id);
+  const row = rows[unwrapped(rows).findIndex(({id}) => id === patch.id)];
   if (row) {
     Object.assign(row, patch);
   }
@@ -96,8 +99,10 @@ export const tablesSlice = createSlice({
       patchRow(tables.gpaTerms, payload);
     },
     termDeleted(tables, {payload: id}: PayloadAction<string>) {
-      tables.gpaTerms = tables.gpaTerms.filter(term => term.id !== id);
-      tables.gpaCourses = tables.gpaCourses.filter(
+      tables.gpaTerms = unwrapped(tables.gpaTerms).filter(
+        term => term.id !== id,
+      );
+      tables.gpaCourses = unwrapped(tables.gpaCourses).filter(
         course => course.termId !== id,
       );
     },
@@ -106,8 +111,9 @@ export const tablesSlice = createSlice({
       {payload}: PayloadAction<Pick<GpaCourse, 'id' | 'termId'>>,
     ) {
       if (
-        tables.gpaCourses.filter(({termId}) => termId === payload.termId)
-          .length < COURSE_LIMIT
+        unwrapped(tables.gpaCourses).filter(
+          ({termId}) => termId === payload.termId,
+        ).length < COURSE_LIMIT
       ) {
         tables.gpaCourses.push({
           ...payload,
@@ -121,7 +127,9 @@ export const tablesSlice = createSlice({
       patchRow(tables.gpaCourses, payload);
     },
     courseDeleted(tables, {payload: id}: PayloadAction<string>) {
-      tables.gpaCourses = tables.gpaCourses.filter(course => course.id !== id);
+      tables.gpaCourses = unwrapped(tables.gpaCourses).filter(
+        course => course.id !== id,
+      );
     },
   },
   extraReducers: builder =>

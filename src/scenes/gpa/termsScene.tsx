@@ -1,18 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, ReactElement} from 'react';
+import {FlatList, ListRenderItem, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {Banner} from '../../components/banner';
-import {TopRowsFirst} from '../../components/afterFirstPaint';
+import {useAfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {RowsCard} from '../../components/card';
+import {Frame} from '../../components/frame';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
 import {GpaTerm, TERM_LIMIT} from '../../models/gpa';
+import {SceneProps} from '../../navigation/routes';
 import {addTerm} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {selectCourses} from '../../redux/selectors';
 import {scaleLabel, termResult} from '../../rules/gpa';
-import {Page} from '../shell/page';
+import {layout} from '../../styles/layout';
+import {StorageNotices} from '../shell/storageNotices';
 import {WhenLoaded} from '../shell/unreadable';
 
 const TermRow = memo(function TermRow({term}: {term: GpaTerm}): ReactElement {
@@ -35,51 +39,56 @@ const TermRow = memo(function TermRow({term}: {term: GpaTerm}): ReactElement {
   );
 });
 
-function TermList(): ReactElement {
+function ListTop(): ReactElement {
   const {t} = useWording();
   const navigation = useNavigation();
   const dispatch = useTrackerDispatch();
-  const terms = useTracker(state => state.tables.gpaTerms);
-  const rows = terms
-    .map(term => <TermRow key={term.id} term={term} />)
-    .reverse();
+  const count = useTracker(state => state.tables.gpaTerms.length);
   function add(): void {
-    const id = dispatch(
-      addTerm(t('gpa.defaultTermName', {number: terms.length + 1})),
-    );
+    const id = dispatch(addTerm(t('gpa.defaultTermName', {number: count + 1})));
     navigation.navigate('GpaTerm', {id});
   }
   return (
-    <>
-      {terms.length === 0 && (
-        <Banner accent="blue" icon="calculator" text={t('gpa.noTerms')} />
-      )}
-      {terms.length < TERM_LIMIT ? (
-        <Button
-          testID="add-term"
-          icon="plus"
-          label={t('gpa.addTerm')}
-          onPress={add}
-        />
-      ) : (
-        <Banner
-          accent="prepare"
-          icon="alert"
-          text={t('gpa.termLimit', {limit: TERM_LIMIT})}
-        />
-      )}
-      <TopRowsFirst count={3}>{rows}</TopRowsFirst>
-    </>
+    <View style={layout.stack}>
+      <StorageNotices />
+      <WhenLoaded group="gpa">
+        {count === 0 && (
+          <Banner accent="blue" icon="calculator" text={t('gpa.noTerms')} />
+        )}
+        {count < TERM_LIMIT ? (
+          <Button
+            testID="add-term"
+            icon="plus"
+            label={t('gpa.addTerm')}
+            onPress={add}
+          />
+        ) : (
+          <Banner
+            accent="prepare"
+            icon="alert"
+            text={t('gpa.termLimit', {limit: TERM_LIMIT})}
+          />
+        )}
+      </WhenLoaded>
+    </View>
   );
 }
 
-export function TermsScene(): ReactElement {
+const renderTerm: ListRenderItem<GpaTerm> = ({item}) => <TermRow term={item} />;
+
+export function TermsScene({navigation}: SceneProps<'GpaTerms'>): ReactElement {
   const {t} = useWording();
+  const newestFirst = [...useTracker(state => state.tables.gpaTerms)].reverse();
   return (
-    <Page title={t('gpa.calculator')}>
-      <WhenLoaded group="gpa">
-        <TermList />
-      </WhenLoaded>
-    </Page>
+    <Frame title={t('gpa.calculator')} onBack={navigation.goBack}>
+      <FlatList
+        testID="page-scroll"
+        data={useAfterFirstPaint() ? newestFirst : newestFirst.slice(0, 2)}
+        renderItem={renderTerm}
+        windowSize={3}
+        ListHeaderComponent={ListTop}
+        contentContainerStyle={[layout.column, layout.pageBody]}
+      />
+    </Frame>
   );
 }

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {
   dayAt,
+  isCalendarDay,
   isWeekend,
   knownZone,
   spellDay,
@@ -57,6 +58,32 @@ test.each([
   ['ja', '2027年3月4日（木）'],
 ])('a date in %s has its weekday and a marked month', (language, text) => {
   expect(spellDay('2027-03-04', language)).toBe(text);
+});
+
+test.each(['ko', 'en', 'zh-Hans', 'zh-Hant', 'vi', 'ja'])(
+  'each weekday in %s has the name that ICU gives it',
+  language => {
+    const weekday = language === 'vi' ? 'long' : 'short';
+    const icu = new Intl.DateTimeFormat(language, {weekday, timeZone: 'UTC'});
+    for (const day of TESTED_DAYS.slice(0, 7)) {
+      const name = icu.format(new Date(day)).toLowerCase();
+      expect(spellDay(day, language).toLowerCase()).toMatch(
+        new RegExp(`^${name},|[(（]${name}[)）]$`),
+      );
+    }
+  },
+);
+
+test.each([
+  '2027-02-29',
+  '2027-00-10',
+  '2027-13-01',
+  '2027-01-00',
+  '2027-1-5',
+  '2027-01-05T00:00',
+  '',
+])('"%s" is not a calendar day', text => {
+  expect(isCalendarDay(text)).toBe(false);
 });
 
 test('a bare offset is replaced by a named zone', () => {

@@ -33,6 +33,14 @@ export const stored = table =>
 export const seed = (table, value) =>
   phone.storage.set(`v1:${table}`, JSON.stringify(value));
 
+/** Text outside a Text, which a phone cannot draw. */
+const looseText = node =>
+  typeof node === 'string'
+    ? [node]
+    : node.type === 'Text'
+      ? []
+      : (node.children ?? []).flatMap(looseText);
+
 export async function launch(route) {
   Linking.getInitialURL.mockResolvedValue(
     route ? `staytracker://${route}` : null,
@@ -40,6 +48,7 @@ export async function launch(route) {
   render(<App />);
   await wait();
   await wait();
+  expect([screen.toJSON() ?? []].flat().flatMap(looseText)).toEqual([]);
 }
 
 export function launchWith(profile, route) {

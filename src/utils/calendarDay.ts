@@ -53,7 +53,7 @@ export const daysBetween = (from: CalendarDay, to: CalendarDay): number =>
 export const isWeekend = (day: CalendarDay): boolean =>
   onCalendar(day).isoWeekday() >= 6;
 
-const inZone = (time: Date | string, zone: string) =>
+const inZone = (time: Date | string, zone: string): moment.Moment =>
   zone === ENGINE_ZONE ? moment(time) : zoned.tz(time, zone);
 
 export const dayAt = (instant: Date | string, zone: string): CalendarDay =>

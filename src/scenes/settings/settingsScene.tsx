@@ -73,7 +73,6 @@ const OtherSettings = memo(function OtherSettings(): ReactElement {
   const {t} = useWording();
   return (
     <>
-      {' '}
       <Card title={t('reminders.title')} icon="bell-outline">
         <ReminderBanner testID="settings-reminder-banner" />
         {REMINDER_TYPES.map(type => (

@@ -42,15 +42,15 @@ function ReminderOffer({onDone}: {onDone: () => void}): ReactElement | null {
 
 function SaveButton({onDone}: {onDone: () => void}): ReactElement {
   const {t} = useWording();
-  const [saved, setSaved] = useState(false);
+  const [saves, setSaves] = useState(0);
   return (
     <>
       <SubmitButton
         testID="save-dates"
         label={t('common.save')}
-        onSaved={() => setSaved(true)}
+        onSaved={() => setSaves(count => count + 1)}
       />
-      {saved && <ReminderOffer onDone={onDone} />}
+      {saves > 0 && <ReminderOffer key={saves} onDone={onDone} />}
     </>
   );
 }

@@ -1,7 +1,11 @@
-import {ReactNode, useDeferredValue} from 'react';
+import {createContext, ReactNode, use, useDeferredValue} from 'react';
+
+/** False inside a scene that has been drawn ahead and not yet shown. */
+export const ShownContext = createContext(true);
 
 /** False for the first paint, and true just after it. */
-export const useAfterFirstPaint = (): boolean => useDeferredValue(true, false);
+export const useAfterFirstPaint = (): boolean =>
+  useDeferredValue(use(ShownContext), false);
 
 /** Draws its children just after the first paint, so that a long screen opens at once. */
 export function AfterFirstPaint({children}: {children: ReactNode}): ReactNode {

@@ -12,9 +12,13 @@ import {useWording} from './wording';
 
 const HALF_TYPED = 'half-typed';
 
-/** The browser loads its calendar data for the first date input. */
+/** The browser loads its calendar data and icon for the first date input that it lays out. */
 export function warmUpPicker(): void {
-  document.createElement('input').type = 'date';
+  const input = document.createElement('input');
+  input.type = 'date';
+  document.body.append(input);
+  input.getBoundingClientRect();
+  input.remove();
 }
 
 export function PickerInput({

@@ -1,5 +1,13 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {TFunction} from 'i18next';
-import {createContext, ReactElement, ReactNode, use, useMemo} from 'react';
+import {
+  createContext,
+  memo,
+  ReactElement,
+  ReactNode,
+  use,
+  useMemo,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {i18n} from '../managers/translator';
 import {inLanguage, Language, Translated} from '../models/language';
@@ -15,7 +23,7 @@ export interface Wording {
 
 const WordingContext = createContext<Wording | null>(null);
 
-export function WordingProvider({
+export const WordingProvider = memo(function WordingProvider({
   language,
   children,
 }: {
@@ -30,14 +38,14 @@ export function WordingProvider({
   const wording = useMemo(
     (): Wording => ({
       language,
-      t,
+      t: weakMapMemoize(t),
       pick: text => inLanguage(text, language),
       spell: day => spellDay(day, language),
     }),
     [language, t],
   );
   return <WordingContext value={wording}>{children}</WordingContext>;
-}
+});
 
 export function useWording(): Wording {
   const wording = use(WordingContext);

@@ -1,5 +1,5 @@
 import {hide as hideSplash} from 'expo-splash-screen';
-import {ReactElement, useDeferredValue, useEffect} from 'react';
+import {ReactElement, ReactNode, useDeferredValue, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {AfterFirstPaint} from '../components/afterFirstPaint';
 import {CookieEraser} from '../components/cookieEraser';
@@ -20,10 +20,7 @@ function CurrentStage(): ReactElement {
   const {t, language} = useWording();
   const readable = useTracker(state => state.storage.groups.stay === 'ready');
   const onboarded = useTracker(state => selectProfile(state).onboarded);
-  // This restyles the whole document, so the new wording goes first.
-  const settled = useDeferredValue(language);
-  const title = useDeferredValue(t('appName'));
-  useEffect(() => describeDocument(settled, title), [settled, title]);
+  useEffect(() => describeDocument(language, t('appName')), [language, t]);
   if (!readable) {
     return <UnreadableScene />;
   }
@@ -46,15 +43,20 @@ function RestOfLaunch(): ReactElement {
   );
 }
 
+/** A change here wakes every scene, hidden or not, so it follows that of the scene in view. */
+function AppWording({children}: {children: ReactNode}): ReactElement {
+  const language = useDeferredValue(useTracker(selectLanguage));
+  return <WordingProvider language={language}>{children}</WordingProvider>;
+}
+
 export function Root(): ReactElement | null {
-  const language = useTracker(selectLanguage);
   const loading = useTracker(state => state.storage.groups.stay === 'loading');
   const fontsReady = useBundledFonts();
   if (loading || !fontsReady) {
     return null;
   }
   return (
-    <WordingProvider language={language}>
+    <AppWording>
       <ErrorBoundary
         fallbackRender={({resetErrorBoundary}) => (
           <CrashNotice onRetry={resetErrorBoundary} />
@@ -64,6 +66,6 @@ export function Root(): ReactElement | null {
       <AfterFirstPaint>
         <RestOfLaunch />
       </AfterFirstPaint>
-    </WordingProvider>
+    </AppWording>
   );
 }

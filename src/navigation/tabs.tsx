@@ -1,7 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {ReactElement} from 'react';
+import {ReactElement, useState} from 'react';
+import {Modal, TextInput} from 'react-native';
 import {useWarmUp} from '../components/warmUp';
-import {bundledProcedures, bundledWorkRules} from '../repositories/content';
 import {StayOverviewScene} from '../scenes/home/stayOverviewScene';
 import {InfoScene} from '../scenes/info/infoScene';
 import {PartTimeScene} from '../scenes/part_time/partTimeScene';
@@ -13,17 +13,16 @@ import {TabBar} from './tabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactElement {
-  useWarmUp(() => [
-    ProceduresScene,
-    bundledProcedures(),
-    PartTimeScene,
-    bundledWorkRules(),
-  ]);
+  const [lazy, setLazy] = useState(true);
+  useWarmUp(() => {
+    setLazy(false);
+    return [Modal, TextInput];
+  });
   return (
     <Tab.Navigator
       screenLayout={sceneLayout}
       tabBar={props => <TabBar {...props} />}
-      screenOptions={{headerShown: false}}>
+      screenOptions={{headerShown: false, lazy}}>
       <Tab.Screen name="Home" getComponent={() => StayOverviewScene} />
       <Tab.Screen name="Procedures" getComponent={() => ProceduresScene} />
       <Tab.Screen name="PartTime" getComponent={() => PartTimeScene} />

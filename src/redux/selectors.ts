@@ -124,9 +124,15 @@ export const selectCourses = (
   termId: string,
 ): GpaCourse[] => selectCoursesByTerm(state).get(termId) ?? [];
 
+/** Field by field, so that a new language or reminder time redraws none of its readers. */
 export const selectStayDetails = createSelector(
-  [selectProfile],
-  ({entryDate, expiryDate, registrationDoneDate, program}): StayDetails => ({
+  [
+    (state: TrackerState) => selectProfile(state).entryDate,
+    (state: TrackerState) => selectProfile(state).expiryDate,
+    (state: TrackerState) => selectProfile(state).registrationDoneDate,
+    (state: TrackerState) => selectProfile(state).program,
+  ],
+  (entryDate, expiryDate, registrationDoneDate, program): StayDetails => ({
     entryDate,
     expiryDate,
     registrationDoneDate,

@@ -10,6 +10,7 @@ import {Frame} from '../../components/frame';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
 import {GpaTerm, TERM_LIMIT} from '../../models/gpa';
+import {useLateIfHidden} from '../../navigation/lateIfHidden';
 import {SceneProps} from '../../navigation/routes';
 import {addTerm} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
@@ -39,11 +40,10 @@ const TermRow = memo(function TermRow({term}: {term: GpaTerm}): ReactElement {
   );
 });
 
-function ListTop(): ReactElement {
+function ListTop({count}: {count: number}): ReactElement {
   const {t} = useWording();
   const navigation = useNavigation();
   const dispatch = useTrackerDispatch();
-  const count = useTracker(state => state.tables.gpaTerms.length);
   function add(): void {
     const id = dispatch(addTerm(t('gpa.defaultTermName', {number: count + 1})));
     navigation.navigate('GpaTerm', {id});
@@ -76,19 +76,30 @@ function ListTop(): ReactElement {
 
 const renderTerm: ListRenderItem<GpaTerm> = ({item}) => <TermRow term={item} />;
 
+const TermList = memo(function TermList({
+  terms,
+}: {
+  terms: GpaTerm[];
+}): ReactElement {
+  const newestFirst = [...terms].reverse();
+  return (
+    <FlatList
+      testID="page-scroll"
+      data={useAfterFirstPaint() ? newestFirst : newestFirst.slice(0, 2)}
+      renderItem={renderTerm}
+      windowSize={3}
+      ListHeaderComponent={<ListTop count={terms.length} />}
+      contentContainerStyle={[layout.column, layout.pageBody]}
+    />
+  );
+});
+
 export function TermsScene({navigation}: SceneProps<'GpaTerms'>): ReactElement {
   const {t} = useWording();
-  const newestFirst = [...useTracker(state => state.tables.gpaTerms)].reverse();
+  const terms = useLateIfHidden(useTracker(state => state.tables.gpaTerms));
   return (
     <Frame title={t('gpa.calculator')} onBack={navigation.goBack}>
-      <FlatList
-        testID="page-scroll"
-        data={useAfterFirstPaint() ? newestFirst : newestFirst.slice(0, 2)}
-        renderItem={renderTerm}
-        windowSize={3}
-        ListHeaderComponent={ListTop}
-        contentContainerStyle={[layout.column, layout.pageBody]}
-      />
+      <TermList terms={terms} />
     </Frame>
   );
 }

@@ -9,7 +9,11 @@ import {Txt} from '../../components/txt';
 import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
 import {useTracker} from '../../redux/hooks';
-import {selectCountdown, selectProcedureDone} from '../../redux/selectors';
+import {
+  selectCountdown,
+  selectHasDates,
+  selectProcedureDone,
+} from '../../redux/selectors';
 import {isPressing} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';
@@ -56,9 +60,7 @@ function MissingDate({
   );
 }
 
-export function StayOverviewScene(): ReactElement {
-  const {t} = useWording();
-  const navigation = useNavigation();
+function Deadlines({onEdit}: {onEdit: () => void}): ReactElement {
   const expiry = useTracker(state => selectCountdown(state, 'expiryWindow'));
   const registration = useTracker(state =>
     selectCountdown(state, 'entryPlus90'),
@@ -66,9 +68,6 @@ export function StayOverviewScene(): ReactElement {
   const registered = useTracker(state =>
     selectProcedureDone(state, 'registration'),
   );
-  useWarmUp(() => warmUpForm());
-  const openStay = () => navigation.navigate('Stay');
-
   const registrationCard = registration && !registered && (
     <RegistrationCard countdown={registration} expiry={expiry} />
   );
@@ -76,7 +75,24 @@ export function StayOverviewScene(): ReactElement {
   const registrationLeads =
     registration !== null &&
     (!expiry || (isPressing(registration) && !isPressing(expiry)));
+  return (
+    <>
+      {!expiry && !registration && <EmptyStay onAdd={onEdit} />}
+      {registrationLeads && registrationCard}
+      {expiry && <ExpiryCard countdown={expiry} />}
+      {!registrationLeads && registrationCard}
+      {registration && !expiry && <MissingDate date="expiry" onAdd={onEdit} />}
+      {expiry && !registration && <MissingDate date="entry" onAdd={onEdit} />}
+    </>
+  );
+}
 
+export function StayOverviewScene(): ReactElement {
+  const {t} = useWording();
+  const navigation = useNavigation();
+  const hasDates = useTracker(selectHasDates);
+  useWarmUp(() => warmUpForm());
+  const openStay = () => navigation.navigate('Stay');
   return (
     <Page
       aboveTabs
@@ -89,16 +105,9 @@ export function StayOverviewScene(): ReactElement {
           onPress={openStay}
         />
       }>
-      {!expiry && !registration && <EmptyStay onAdd={openStay} />}
-      {registrationLeads && registrationCard}
-      {expiry && <ExpiryCard countdown={expiry} />}
-      {!registrationLeads && registrationCard}
-      {registration && !expiry && (
-        <MissingDate date="expiry" onAdd={openStay} />
-      )}
-      {expiry && !registration && <MissingDate date="entry" onAdd={openStay} />}
+      <Deadlines onEdit={openStay} />
       <ReminderBanner testID="reminder-banner" />
-      {(expiry || registration) && <NextReminder />}
+      {hasDates && <NextReminder />}
     </Page>
   );
 }

@@ -1,7 +1,5 @@
-import {Program} from '../../models/profile';
-import {Period} from '../../models/workRule';
-import {useTracker} from '../../redux/hooks';
-import {selectStayDetails, selectToday} from '../../redux/selectors';
+import {Program, StayDetails} from '../../models/profile';
+import {ConditionId, Period} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
 import {
   assessLevel,
@@ -10,6 +8,7 @@ import {
   NO_EVIDENCE,
 } from '../../rules/koreanLevel';
 import {barsToWork, WorkBar} from '../../rules/workBars';
+import {conditionsFor} from '../../rules/workConditions';
 import {
   LevelAnswer,
   NO_SITUATION,
@@ -18,6 +17,7 @@ import {
   Worker,
   WorkWeek,
 } from '../../rules/workHours';
+import {CalendarDay} from '../../utils/calendarDay';
 
 /** What the student has chosen on this screen. None of it is stored. */
 export interface WorkAnswers {
@@ -37,16 +37,21 @@ export const FIRST_ANSWERS: WorkAnswers = {
   situation: NO_SITUATION,
 };
 
-interface WorkOutcome {
+export interface WorkOutcome {
+  period: Period;
   finding: LevelFinding | null;
   worker: Worker | null;
   week: WorkWeek | null;
   bars: WorkBar[];
+  conditions: ConditionId[];
 }
 
-export function useWorkOutcome(answers: WorkAnswers): WorkOutcome {
-  const stay = useTracker(selectStayDetails);
-  const today = useTracker(selectToday);
+export function workOutcome(
+  answers: WorkAnswers,
+  stay: StayDetails,
+  today: CalendarDay,
+): WorkOutcome {
+  const {period} = answers;
   const book = bundledWorkRules();
   const program = answers.program ?? stay.program;
   // Derived, so that a certificate is judged afresh when the program changes.
@@ -56,10 +61,13 @@ export function useWorkOutcome(answers: WorkAnswers): WorkOutcome {
     level: finding?.level ?? answers.level,
     situation: answers.situation,
   };
+  const week = worker && weekFor(book, worker);
   return {
+    period,
     finding,
     worker,
-    week: worker && weekFor(book, worker),
+    week,
     bars: barsToWork(book, worker, stay, today),
+    conditions: worker && week ? conditionsFor(worker, week[period], stay) : [],
   };
 }

@@ -1,17 +1,25 @@
-import {ReactElement, useCallback, useState} from 'react';
+import {memo, ReactElement, useCallback, useMemo, useState} from 'react';
 import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {useWording} from '../../components/wording';
+import {StayDetails} from '../../models/profile';
+import {useLateIfHidden} from '../../navigation/lateIfHidden';
+import {useTracker} from '../../redux/hooks';
+import {selectStayDetails, selectToday} from '../../redux/selectors';
 import {useTheme} from '../../styles/theme';
 import {Page} from '../shell/page';
 import {WorkAnswer} from './workAnswer';
-import {FIRST_ANSWERS, WorkAnswers, useWorkOutcome} from './calculatorState';
+import {FIRST_ANSWERS, WorkAnswers, workOutcome} from './calculatorState';
 import {WorkDetails} from './workDetails';
 import {WorkNotice} from './workNotice';
 import {WorkQuestions} from './workQuestions';
 
 const ANSWER_INDEX = 1;
 
-export function PartTimeScene(): ReactElement {
+const Calculator = memo(function Calculator({
+  stay,
+}: {
+  stay: StayDetails;
+}): ReactElement {
   const {t} = useWording();
   const {largeText} = useTheme();
   const [answers, setAnswers] = useState(FIRST_ANSWERS);
@@ -20,7 +28,12 @@ export function PartTimeScene(): ReactElement {
       setAnswers(current => ({...current, ...changes})),
     [],
   );
-  const {worker, week, bars} = useWorkOutcome(answers);
+  const today = useTracker(selectToday);
+  const outcome = useMemo(
+    () => workOutcome(answers, stay, today),
+    [answers, stay, today],
+  );
+  const {worker, week, bars} = outcome;
   return (
     <Page
       aboveTabs
@@ -43,8 +56,16 @@ export function PartTimeScene(): ReactElement {
         bars={bars}
       />
       <AfterFirstPaint>
-        <WorkDetails answers={answers} onChange={change} />
+        <WorkDetails
+          outcome={outcome}
+          evidence={answers.evidence}
+          onChange={change}
+        />
       </AfterFirstPaint>
     </Page>
   );
+});
+
+export function PartTimeScene(): ReactElement {
+  return <Calculator stay={useLateIfHidden(useTracker(selectStayDetails))} />;
 }

@@ -2,33 +2,33 @@ import {memo, ReactElement, ReactNode, useDeferredValue} from 'react';
 import {Bullets} from '../../components/bullets';
 import {Card} from '../../components/card';
 import {useWording} from '../../components/wording';
-import {useTracker} from '../../redux/hooks';
-import {selectStayDetails} from '../../redux/selectors';
-import {conditionsFor} from '../../rules/workConditions';
+import {LevelEvidence} from '../../rules/koreanLevel';
 import {AskSchool} from './askSchool';
 import {LevelHelper} from './levelHelper';
 import {OfferCheck} from './offerCheck';
 import {SituationFold} from './situationFold';
 import {WeekCard} from './weekPicture';
-import {useWorkOutcome, WorkAnswers} from './calculatorState';
+import {WorkAnswers, WorkOutcome} from './calculatorState';
 import {describeCondition} from './workWording';
 
 interface Props {
-  answers: WorkAnswers;
+  outcome: WorkOutcome;
+  evidence: LevelEvidence;
   onChange: (changes: Partial<WorkAnswers>) => void;
 }
 
 const QuestionForSchool = memo(function QuestionForSchool({
-  answers,
-}: Pick<Props, 'answers'>): ReactNode {
-  const {worker, week} = useWorkOutcome(answers);
-  const allowance = week?.[answers.period];
+  worker,
+  week,
+  period,
+}: WorkOutcome): ReactNode {
+  const allowance = week?.[period];
   return (
     worker &&
     allowance?.kind === 'unknown' && (
       <AskSchool
         program={worker.program}
-        period={answers.period}
+        period={period}
         reason={allowance.reason}
       />
     )
@@ -36,11 +36,13 @@ const QuestionForSchool = memo(function QuestionForSchool({
 });
 
 const Consequences = memo(function Consequences({
-  answers,
-}: Pick<Props, 'answers'>): ReactElement | null {
+  worker,
+  week,
+  period,
+  bars,
+  conditions,
+}: WorkOutcome): ReactElement | null {
   const wording = useWording();
-  const stay = useTracker(selectStayDetails);
-  const {worker, week, bars} = useWorkOutcome(answers);
   if (!worker || !week) {
     return null;
   }
@@ -49,40 +51,40 @@ const Consequences = memo(function Consequences({
       {worker.level !== 'unsure' && (
         <WeekCard week={week} barred={bars.length > 0} />
       )}
-      <OfferCheck week={week} period={answers.period} bars={bars} />
+      <OfferCheck week={week} period={period} bars={bars} />
       <Card
         testID="work-conditions"
         title={wording.t('work.conditions')}
         icon="file-document-outline">
-        <Bullets
-          items={conditionsFor(worker, week[answers.period], stay).map(id =>
-            describeCondition(id, wording),
-          )}
-        />
+        <Bullets items={conditions.map(id => describeCondition(id, wording))} />
       </Card>
     </>
   );
 });
 
 /** Everything under the headline. What can be tapped answers at once; the rest follows a moment later. */
-export function WorkDetails({answers, onChange}: Props): ReactElement | null {
-  const {finding, worker} = useWorkOutcome(answers);
-  const settled = useDeferredValue(answers);
+export function WorkDetails({
+  outcome,
+  evidence,
+  onChange,
+}: Props): ReactElement | null {
+  const {finding, worker} = outcome;
+  const settled = useDeferredValue(outcome);
   return (
     worker && (
       <>
         <LevelHelper
           worker={worker}
-          evidence={answers.evidence}
+          evidence={evidence}
           finding={finding}
-          onChange={evidence => onChange({evidence, level: 'unsure'})}
+          onChange={chosen => onChange({evidence: chosen, level: 'unsure'})}
         />
-        <QuestionForSchool answers={settled} />
+        <QuestionForSchool {...settled} />
         <SituationFold
           worker={worker}
           onChange={situation => onChange({situation})}
         />
-        <Consequences answers={settled} />
+        <Consequences {...settled} />
       </>
     )
   );

@@ -6,6 +6,7 @@ import {
   useFormikContext,
 } from 'formik';
 import {memo, ReactElement, ReactNode, useCallback} from 'react';
+import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button, ButtonProps} from '../../components/button';
 import {Card} from '../../components/card';
 import {PickerField} from '../../components/pickerField';
@@ -124,13 +125,16 @@ export function StayFields({
     <Card>
       {dateField('entryDate')}
       {dateField('expiryDate')}
-      {(withRegistration || form.initialValues.registrationDoneDate !== null) &&
-        dateField('registrationDoneDate')}
-      <ProgramChoices
-        testPrefix="stay-program"
-        value={form.values.program}
-        onChange={setProgram}
-      />
+      <AfterFirstPaint>
+        {(withRegistration ||
+          form.initialValues.registrationDoneDate !== null) &&
+          dateField('registrationDoneDate')}
+        <ProgramChoices
+          testPrefix="stay-program"
+          value={form.values.program}
+          onChange={setProgram}
+        />
+      </AfterFirstPaint>
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {ReactElement, useCallback, useEffect, useState} from 'react';
 import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
@@ -58,10 +59,15 @@ function SaveButton({onDone}: {onDone: () => void}): ReactElement {
 export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
-  const showHome = useCallback(
-    () => navigation.popTo('Tabs', {screen: 'Home'}),
-    [navigation],
-  );
+  const showHome = useCallback(() => {
+    const [tabs] = navigation.getState().routes;
+    // Naming a tab redraws both navigators twice, so it is named only when it must change.
+    if (tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'Home') === 'Home') {
+      navigation.popToTop();
+    } else {
+      navigation.popTo('Tabs', {screen: 'Home'});
+    }
+  }, [navigation]);
   return (
     <StayForm>
       {/* First, so that it has seen a save by the time the page leaves. */}

@@ -1,0 +1,62 @@
+import {screen} from '@testing-library/react-native';
+import {
+  absent,
+  launchWith,
+  pickDate,
+  see,
+  seed,
+  tap,
+  wait,
+} from '../support/student';
+
+const drawn = id => screen.queryByTestId(id, {includeHiddenElements: true});
+
+test('the top of a tab is drawn ahead, out of reach of a screen reader', async () => {
+  await launchWith({program: 'bachelor'});
+  await wait(200);
+  expect(drawn('work-result')).toHaveTextContent('Check with your school');
+  expect(absent('work-result')).toBe(true);
+  expect(drawn('work-conditions')).toBeNull();
+  await tap('tab-part-time');
+  expect(see('work-conditions')).toBeVisible();
+});
+
+test('a tab drawn ahead opens with the dates and language saved since', async () => {
+  await launchWith({program: 'bachelor', expiryDate: '2027-09-30'});
+  await wait(200);
+  await tap('edit-dates');
+  await pickDate('expiry-date', '2027-01-05');
+  await tap('save-dates', 'tab-info', 'open-settings', 'language-ko', 'back');
+  await tap('tab-part-time');
+  const {work} = require('../../src/locales/ko.json');
+  expect(see('work-result')).toHaveTextContent(work.answer.notPermitted);
+  await tap('tab-procedures');
+  expect(see('procedure-extension')).toHaveTextContent(/2027년 1월 5일/);
+});
+
+test.each([
+  ['a link', 'stay', []],
+  ['Home', null, ['tab-info', 'tab-home', 'edit-dates']],
+  [
+    'another tab',
+    'procedures',
+    ['procedure-extension', 'toggle-done', 'enter-new-expiry'],
+  ],
+])('stay details opened from %s save to Home', async (_, route, taps) => {
+  await launchWith({expiryDate: '2027-01-26'}, route);
+  await tap(...taps);
+  await pickDate('expiry-date', '2027-01-16');
+  await tap('save-dates');
+  expect(see('tab-home')).toBeSelected();
+  expect(see('expiry-days')).toHaveTextContent('10');
+});
+
+test('the list of terms shows what was added and deleted above it', async () => {
+  seed('gpaTerms', [{id: 'a', name: 'Spring', scale: 4.5, createdAt: null}]);
+  await launchWith({}, 'gpa/terms');
+  await tap('add-term', 'back');
+  expect(screen.getByText('Term 2')).toBeVisible();
+  await tap('term-a', 'delete-term', 'confirm-delete-term');
+  expect(absent('term-a')).toBe(true);
+  expect(screen.getByText('Term 2')).toBeVisible();
+});

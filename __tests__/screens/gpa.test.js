@@ -92,3 +92,18 @@ test('a new term starts on the 4.5 scale, and a letter follows a change of scale
   await type('course-grade', 'A+');
   expect(see('term-gpa')).toHaveTextContent('4.30');
 });
+
+test.each([
+  ['B+', '3.5', '3.50'],
+  ['B0', 'B0', '3.00'],
+  ['3,', '3,', '3.00'],
+])(
+  'after a change of scale, %s shows as the grade that is counted',
+  async (typed, shown, gpa) => {
+    await openTerm([course('1', 3, null)]);
+    await type('course-grade', typed);
+    await tap('term-scale-4.3');
+    expect(see('course-grade')).toHaveDisplayValue(shown);
+    expect(see('term-gpa')).toHaveTextContent(gpa);
+  },
+);

@@ -79,14 +79,18 @@ const CourseFields = memo(function CourseFields({
   const [credits, setCredits] = useState(
     course.refusedCredits ?? String(course.credits ?? ''),
   );
-  const [grade, setGrade] = useState(
-    course.refusedGrade ?? String(course.gradePoint ?? ''),
-  );
+  const storedGrade = course.refusedGrade ?? String(course.gradePoint ?? '');
+  const [typedGrade, setTypedGrade] = useState(storedGrade);
+  // A letter may be worth something else on a new scale, so it gives way to the point that counts.
+  const grade =
+    enterGrade(typedGrade, scale).gradePoint === course.gradePoint
+      ? typedGrade
+      : storedGrade;
   const edit = (changes: Partial<GpaCourse>) =>
     dispatch(tableEdits.courseEdited({...changes, id: course.id}));
 
   function changeGrade(typed: string): void {
-    setGrade(typed);
+    setTypedGrade(typed);
     dispatch(gradeCourse(course, typed));
   }
 

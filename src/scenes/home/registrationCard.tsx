@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ReactElement} from 'react';
+import {memo, ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
@@ -12,18 +12,22 @@ import {markProcedure} from '../../redux/editTasks';
 import {useTrackerDispatch} from '../../redux/hooks';
 import {Countdown, isPressing} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
+import {CalendarDay} from '../../utils/calendarDay';
 
 interface Props {
   countdown: Countdown;
-  expiry: Countdown | null;
+  /** The expiry, if it is no later than the deadline. */
+  stayEndsFirst: CalendarDay | null;
 }
 
-export function RegistrationCard({countdown, expiry}: Props): ReactElement {
+export const RegistrationCard = memo(function RegistrationCard({
+  countdown,
+  stayEndsFirst,
+}: Props): ReactElement {
   const {t, spell} = useWording();
   const navigation = useNavigation();
   const dispatch = useTrackerDispatch();
   const overdue = countdown.daysLeft < 0;
-  const stayEndsFirst = expiry !== null && expiry.date <= countdown.date;
   const ink = isPressing(countdown) ? 'urgent' : 'blue';
   return (
     <RowsCard>
@@ -41,13 +45,13 @@ export function RegistrationCard({countdown, expiry}: Props): ReactElement {
         </Txt>
         <WeekendWarning countdown={countdown} />
       </MenuRow>
-      {(stayEndsFirst || overdue) && (
+      {(stayEndsFirst !== null || overdue) && (
         <View style={layout.cardBody}>
-          {stayEndsFirst && (
+          {stayEndsFirst !== null && (
             <Banner
               accent="prepare"
               icon="alert"
-              text={t('home.stayEndsFirst', {date: spell(expiry.date)})}
+              text={t('home.stayEndsFirst', {date: spell(stayEndsFirst)})}
             />
           )}
           {overdue && (
@@ -61,4 +65,4 @@ export function RegistrationCard({countdown, expiry}: Props): ReactElement {
       )}
     </RowsCard>
   );
-}
+});

@@ -69,7 +69,12 @@ function Deadlines({onEdit}: {onEdit: () => void}): ReactElement {
     selectProcedureDone(state, 'registration'),
   );
   const registrationCard = registration && !registered && (
-    <RegistrationCard countdown={registration} expiry={expiry} />
+    <RegistrationCard
+      countdown={registration}
+      stayEndsFirst={
+        expiry && expiry.date <= registration.date ? expiry.date : null
+      }
+    />
   );
   // A green ring must not lead while registration is about to be missed.
   const registrationLeads =

@@ -1,15 +1,10 @@
 import {expect, test} from '@playwright/test';
-import {readdirSync, readFileSync} from 'node:fs';
+import {readBundle} from '../scripts/exportedBundle.mjs';
 import {startBundle} from './fakeRuntime.mjs';
 import {GRADES, SCREENS} from './support.mjs';
 
 const DAY = 86_400_000;
 const SEOUL = 9 * 3_600_000;
-
-function readBundle(platform) {
-  const folder = `build/phones-js/_expo/static/js/${platform}`;
-  return readFileSync(`${folder}/${readdirSync(folder)[0]}`, 'utf8');
-}
 
 // Modules load lazily only in these bundles, so only they can show a fault in that order.
 for (const platform of ['android', 'ios']) {
@@ -17,7 +12,8 @@ for (const platform of ['android', 'ios']) {
     const expiryDate = new Date(Date.now() + SEOUL + 20 * DAY)
       .toISOString()
       .slice(0, 10);
-    const phone = startBundle(readBundle(platform), {
+    const code = readBundle('build/phones-js', platform).toString();
+    const phone = startBundle(code, {
       ...GRADES,
       profile: {expiryDate, program: 'bachelor', onboarded: true},
     });

@@ -1,10 +1,8 @@
 import {expect, test} from '@playwright/test';
-import {readdirSync, readFileSync} from 'node:fs';
-
-const FOLDER = 'dist/_expo/static/js/web';
+import {readBundle} from '../scripts/exportedBundle.mjs';
 
 // It comes through a hook that Expo marks unstable, and counts only on the first line.
 test('the web bundle starts with its compile hint', () => {
-  const bundle = readFileSync(`${FOLDER}/${readdirSync(FOLDER)[0]}`, 'utf8');
+  const bundle = readBundle('dist', 'web').toString();
   expect(bundle.split('\n', 1)).toEqual(['//# allFunctionsCalledOnLoad']);
 });

@@ -21,7 +21,7 @@ const factsOf = (profile, tables) => ({
 });
 
 const idsOf = (facts, now = LONG_AGO) =>
-  planReminders(facts, now, 'Asia/Seoul').map(({id}) => id);
+  planReminders(facts, now, 'Asia/Seoul').toCome.map(({id}) => id);
 
 function countedPlan(
   {entryDate, expiryDate, reminderHour, reminderMinute},
@@ -58,7 +58,7 @@ test.each(ZONES)('the plan in %s matches a day-by-day count', zone => {
   };
   forAll(inputs, ({today, ...profile}) => {
     const now = new Date(today);
-    expect(planReminders(factsOf(profile), now, zone)).toMatchObject(
+    expect(planReminders(factsOf(profile), now, zone).toCome).toMatchObject(
       countedPlan(profile, zone).filter(({fireAt}) => new Date(fireAt) > now),
     );
   });
@@ -84,7 +84,7 @@ test.each([
   'a time %s in %s fires once that day',
   (_, zone, expiryDate, reminderHour, fireAt) => {
     const facts = factsOf({expiryDate, reminderHour, reminderMinute: 30});
-    expect(planReminders(facts, LONG_AGO, zone).at(-1)).toMatchObject({
+    expect(planReminders(facts, LONG_AGO, zone).toCome.at(-1)).toMatchObject({
       id: 'expiry-7',
       fireAt,
     });

@@ -1,11 +1,7 @@
 import {wordReminder} from '../managers/reminderWording';
 import {translatorFor} from '../managers/translator';
 import {ScheduledReminder} from '../models/reminder';
-import {
-  ALL_REMINDER_IDS,
-  planReminders,
-  remindersDueToday,
-} from '../rules/reminderPlan';
+import {ALL_REMINDER_IDS, planReminders} from '../rules/reminderPlan';
 import {reminderEvents} from './reducers/remindersSlice';
 import {selectLanguage} from './selectors';
 import {Task, TrackerState} from './state';
@@ -31,15 +27,11 @@ export const rebuildReminders =
         (await scheduler.permissionStatus().catch(failed)) ??
         state.reminders.permission;
       const language = selectLanguage(state);
-      const now = clock.now();
-      const mayRemind = permission === 'granted' || incomplete;
-      const plan = mayRemind
-        ? planReminders(state.tables, now, clock.zone())
-        : [];
-      const due = mayRemind
-        ? remindersDueToday(state.tables, now, clock.zone())
-        : [];
-      for (const reminder of due) {
+      const {toCome, dueToday} =
+        permission === 'granted' || incomplete
+          ? planReminders(state.tables, clock.now(), clock.zone())
+          : {toCome: [], dueToday: []};
+      for (const reminder of dueToday) {
         await scheduler
           .deliverIfLate(wordReminder(reminder, language))
           .catch(() => undefined);
@@ -51,13 +43,13 @@ export const rebuildReminders =
         }
         if (incomplete) {
           const unplanned = ALL_REMINDER_IDS.filter(
-            id => !plan.some(reminder => reminder.id === id),
+            id => !toCome.some(reminder => reminder.id === id),
           );
           await Promise.allSettled(unplanned.map(id => scheduler.cancel(id)));
         }
       }
       const scheduled: ScheduledReminder[] = [];
-      for (const reminder of plan) {
+      for (const reminder of toCome) {
         const outcome = await scheduler
           .schedule(wordReminder(reminder, language))
           .catch(failed);

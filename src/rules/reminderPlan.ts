@@ -77,25 +77,26 @@ function remindersFor(facts: ReminderFacts, zone: string): ScheduledReminder[] {
   }).sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt));
 }
 
-const isToCome = ({fireAt}: ScheduledReminder, now: Date): boolean =>
-  Date.parse(fireAt) > now.getTime();
+interface ReminderPlan {
+  /** Earliest first. */
+  toCome: ScheduledReminder[];
+  /** Those whose time has come today, so that their count of days is still true. */
+  dueToday: ScheduledReminder[];
+}
 
-/** Every reminder still to come, earliest first. */
-export const planReminders = (
+export function planReminders(
   facts: ReminderFacts,
   now: Date,
   zone: string,
-): ScheduledReminder[] =>
-  remindersFor(facts, zone).filter(reminder => isToCome(reminder, now));
-
-/** Those whose time has come today, so that their count of days is still true. */
-export const remindersDueToday = (
-  facts: ReminderFacts,
-  now: Date,
-  zone: string,
-): ScheduledReminder[] =>
-  remindersFor(facts, zone).filter(
-    reminder =>
-      !isToCome(reminder, now) &&
-      dayAt(reminder.fireAt, zone) === dayAt(now, zone),
-  );
+): ReminderPlan {
+  const reminders = remindersFor(facts, zone);
+  const today = dayAt(now, zone);
+  const isToCome = ({fireAt}: ScheduledReminder): boolean =>
+    Date.parse(fireAt) > now.getTime();
+  return {
+    toCome: reminders.filter(isToCome),
+    dueToday: reminders.filter(
+      reminder => !isToCome(reminder) && dayAt(reminder.fireAt, zone) === today,
+    ),
+  };
+}

@@ -9,7 +9,7 @@ import {Provider} from 'react-redux';
 import {deviceClock} from './src/managers/clock';
 import {deviceLanguage} from './src/managers/deviceLanguage';
 import {createDeviceScheduler} from './src/managers/deviceScheduler';
-import {Root} from './src/navigation/root';
+import {Root} from './src/launch/launch';
 import {followDevice} from './src/redux/lifecycle';
 import {loadGroup} from './src/redux/storageTasks';
 import {createTrackerStore} from './src/redux/store';

@@ -1,5 +1,5 @@
 import {expect, test} from '@playwright/test';
-import {PAGE_SCRIPT, UPLOAD_REFUSED} from '../src/components/pageScript';
+import {PAGE_SCRIPT, UPLOAD_REFUSED} from '../src/scenes/links/pageScript';
 
 test.beforeEach(async ({page}) => {
   await page.setContent('<label>Photo <input type="file"></label>');

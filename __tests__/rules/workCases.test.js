@@ -1,5 +1,5 @@
 import book from '../../src/content/workRules.json';
-import {barsToWork} from '../../src/rules/workBars';
+import {bansOnWork} from '../../src/rules/workBans';
 import {NO_SITUATION, weekFor} from '../../src/rules/workHours';
 import {judgeOffer} from '../../src/rules/workOffer';
 
@@ -59,7 +59,7 @@ test.each([
 
 describe('bars', () => {
   const barsOn = (today, worker) =>
-    barsToWork(
+    bansOnWork(
       book,
       worker,
       {entryDate: '2027-03-01', expiryDate: '2028-02-29'},

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import book from '../../src/content/workRules.json';
 import {PROGRAMS} from '../../src/models/profile';
 import {PERIODS} from '../../src/models/workRule';
-import {barsToWork} from '../../src/rules/workBars';
+import {bansOnWork} from '../../src/rules/workBans';
 import {conditionsFor} from '../../src/rules/workConditions';
 import {allowanceFor, NO_SITUATION, weekFor} from '../../src/rules/workHours';
 import {judgeOffer} from '../../src/rules/workOffer';
@@ -76,7 +76,7 @@ test('meeting the level never lowers the hours', () => {
 test('a bar never yields "within"', () => {
   const today = fc.constantFrom('2026-04-01', '2026-12-01', '2027-03-01');
   forAll({...ANY, today}, ({worker, period, offer, today: day}) => {
-    const bars = barsToWork(book, worker, STAY, day);
+    const bars = bansOnWork(book, worker, STAY, day);
     fc.pre(bars.length > 0);
     expect(judgeOffer(weekFor(book, worker), period, bars, offer)).toEqual({
       kind: 'notPermitted',

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Linking, Platform} from 'react-native';
-import {UPLOAD_REFUSED} from '../../src/components/pageScript';
+import {UPLOAD_REFUSED} from '../../src/scenes/links/pageScript';
 import {phone} from '../support/fakePhone';
 import {absent, launchWith, restart, see, tap} from '../support/student';
 

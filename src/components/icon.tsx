@@ -1,7 +1,7 @@
 import {ReactElement} from 'react';
 import {Text} from 'react-native';
 import glyphs from '../assets/icons.json';
-import {madeOnce} from '../styles/madeOnce';
+import {cachedStyle} from '../styles/cachedStyle';
 import {Ink} from '../styles/palette';
 import {SIZE} from '../styles/sizes';
 import {useTheme} from '../styles/theme';
@@ -21,7 +21,7 @@ export function Icon({
   size = SIZE.icon,
 }: Props): ReactElement {
   const color = useTheme().palette.ink[ink];
-  const style = madeOnce(`icon ${color} ${size}`, () => ({
+  const style = cachedStyle(`icon ${color} ${size}`, () => ({
     color,
     fontFamily: 'Icons',
     fontSize: size,

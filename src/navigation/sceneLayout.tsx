@@ -5,7 +5,7 @@ import {ShownContext} from '../components/afterFirstPaint';
 import {WordingProvider} from '../components/wording';
 import {useTracker} from '../redux/hooks';
 import {selectLanguage} from '../redux/selectors';
-import {CrashedScene} from '../scenes/shell/crashGuard';
+import {CrashedScene} from '../scenes/shell/crashNotice';
 import {useLateIfHidden} from './lateIfHidden';
 
 interface Props {

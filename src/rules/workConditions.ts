@@ -1,5 +1,5 @@
 import {ConditionId} from '../models/workRule';
-import {StayDates} from './workBars';
+import {StayDates} from './workBans';
 import {Allowance, isInSituation, isSharedTotal, Worker} from './workHours';
 
 function programConditions(

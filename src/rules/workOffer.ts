@@ -1,7 +1,7 @@
 import {Big} from 'big.js';
 import {Period} from '../models/workRule';
 import {NumberRange} from '../utils/typedText';
-import {WorkBar} from './workBars';
+import {WorkBan} from './workBans';
 import {Allowance, isSharedTotal, WorkWeek} from './workHours';
 
 export const OFFER_RANGES = {
@@ -70,7 +70,7 @@ function splitOffer(
 export function judgeOffer(
   week: WorkWeek,
   period: Period,
-  bars: WorkBar[],
+  bars: WorkBan[],
   offer: Offer,
 ): OfferVerdict {
   if (bars.length > 0) {

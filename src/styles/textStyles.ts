@@ -1,6 +1,6 @@
 import {TextStyle} from 'react-native';
 import {Language} from '../models/language';
-import {madeOnce} from './madeOnce';
+import {cachedStyle} from './cachedStyle';
 import {TYPE, TypeVariant} from './sizes';
 import {TEXT_ZOOM} from './textZoom';
 import {typeface} from './typeface';
@@ -13,7 +13,7 @@ export function textStyle(
 ): TextStyle {
   const zoom = Math.min(TEXT_ZOOM, maxZoom);
   const {size, line, bold} = TYPE[variant];
-  return madeOnce(`${variant} ${language} ${color} ${zoom}`, () => ({
+  return cachedStyle(`${variant} ${language} ${color} ${zoom}`, () => ({
     color,
     fontSize: size * zoom,
     lineHeight: line * zoom,

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useAnnouncement} from '../../components/announcement';
 import {Banner} from '../../components/banner';
 import {Card} from '../../components/card';
-import {TextField} from '../../components/textField';
+import {TextField} from '../../components/form/textField';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {DEFAULT_SCALE, SCALES} from '../../models/gpa';

@@ -1,5 +1,5 @@
 import {ReactElement} from 'react';
-import {Choices} from '../../components/choices';
+import {Choices} from '../../components/form/choices';
 import {Scale, SCALES} from '../../models/gpa';
 import {scaleLabel} from '../../rules/gpa';
 

@@ -6,7 +6,7 @@ import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {ConfirmButton} from '../../components/confirmButton';
-import {LimitedTextField} from '../../components/textField';
+import {LimitedTextField} from '../../components/form/textField';
 import {useWording} from '../../components/wording';
 import {COURSE_LIMIT, GpaTerm, NAME_LIMIT} from '../../models/gpa';
 import {SceneProps} from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import {Fragment, ReactElement} from 'react';
 import {RowsCard, SectionHeading} from '../../components/card';
 import {IconName} from '../../components/icon';
-import {warmUpMarkdown} from '../../components/markdownText';
+import {warmUpMarkdown} from './markdownText';
 import {MenuRow} from '../../components/menuRow';
 import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';

@@ -7,7 +7,7 @@ import {CallButton} from '../../components/callButton';
 import {RowsCard} from '../../components/card';
 import {WeekendWarning} from '../../components/dueLine';
 import {MenuRow} from '../../components/menuRow';
-import {Ring} from '../../components/ring';
+import {Ring} from './ring';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {IMMIGRATION_LINE} from '../../models/contact';

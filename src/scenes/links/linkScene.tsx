@@ -4,7 +4,7 @@ import {ActivityIndicator, Linking} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button, IconButton} from '../../components/button';
 import {Frame, ScrollBody} from '../../components/frame';
-import {PageViewer} from '../../components/pageViewer';
+import {PageViewer} from './pageViewer';
 import {useWording} from '../../components/wording';
 import {isOffline} from '../../managers/connectivity';
 import {showToast} from '../../managers/toast';

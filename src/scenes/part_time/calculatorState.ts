@@ -7,7 +7,7 @@ import {
   LevelFinding,
   NO_EVIDENCE,
 } from '../../rules/koreanLevel';
-import {barsToWork, WorkBar} from '../../rules/workBars';
+import {bansOnWork, WorkBan} from '../../rules/workBans';
 import {conditionsFor} from '../../rules/workConditions';
 import {
   LevelAnswer,
@@ -42,7 +42,7 @@ export interface WorkOutcome {
   finding: LevelFinding | null;
   worker: Worker | null;
   week: WorkWeek | null;
-  bars: WorkBar[];
+  bars: WorkBan[];
   conditions: ConditionId[];
 }
 
@@ -67,7 +67,7 @@ export function workOutcome(
     finding,
     worker,
     week,
-    bars: barsToWork(book, worker, stay, today),
+    bars: bansOnWork(book, worker, stay, today),
     conditions: worker && week ? conditionsFor(worker, week[period], stay) : [],
   };
 }

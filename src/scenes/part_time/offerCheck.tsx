@@ -5,11 +5,11 @@ import {useAnnouncement} from '../../components/announcement';
 import {Tinted} from '../../components/banner';
 import {Card} from '../../components/card';
 import {Icon, IconName} from '../../components/icon';
-import {TextField} from '../../components/textField';
+import {TextField} from '../../components/form/textField';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {Period} from '../../models/workRule';
-import {WorkBar} from '../../rules/workBars';
+import {WorkBan} from '../../rules/workBans';
 import {WorkWeek} from '../../rules/workHours';
 import {
   judgeOffer,
@@ -111,7 +111,7 @@ export function OfferCheck({
 }: {
   week: WorkWeek;
   period: Period;
-  bars: WorkBar[];
+  bars: WorkBan[];
 }): ReactElement {
   const {t} = useWording();
   const [texts, setTexts] = useState({weekday: '', weekend: ''});

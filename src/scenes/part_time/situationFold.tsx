@@ -1,6 +1,6 @@
 import {ReactElement} from 'react';
-import {Fold} from '../../components/fold';
-import {SwitchRow} from '../../components/switchRow';
+import {Fold} from './fold';
+import {SwitchRow} from '../../components/form/switchRow';
 import {useWording} from '../../components/wording';
 import {bundledWorkRules} from '../../repositories/content';
 import {relevantSituations, Situation, Worker} from '../../rules/workHours';

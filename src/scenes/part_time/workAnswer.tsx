@@ -6,18 +6,18 @@ import {Icon, IconName} from '../../components/icon';
 import {Txt} from '../../components/txt';
 import {useWording, Wording} from '../../components/wording';
 import {Period} from '../../models/workRule';
-import {WorkBar} from '../../rules/workBars';
+import {WorkBan} from '../../rules/workBans';
 import {Allowance} from '../../rules/workHours';
 import {layout} from '../../styles/layout';
 import {Accent} from '../../styles/palette';
 import {useTheme} from '../../styles/theme';
-import {describeAllowance, describeBar, explainAllowance} from './workWording';
+import {describeAllowance, describeBan, explainAllowance} from './workWording';
 
 interface Props {
   /** Null until a program is chosen. */
   allowance: Allowance | null;
   period: Period;
-  bars: WorkBar[];
+  bars: WorkBan[];
 }
 
 interface Shown {
@@ -46,7 +46,7 @@ function compose({allowance, period, bars}: Props, wording: Wording): Shown {
     return {
       ...ANSWER_LOOKS.notPermitted,
       headline: t('work.answer.notPermitted'),
-      lines: [...bars.map(bar => describeBar(bar, wording)), ...beneath],
+      lines: [...bars.map(bar => describeBan(bar, wording)), ...beneath],
     };
   }
   if (!allowance) {

@@ -2,7 +2,7 @@ import {TFunction} from 'i18next';
 import {memo, ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RowsCard} from '../../components/card';
-import {Choices} from '../../components/choices';
+import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
 import {Program} from '../../models/profile';
 import {Period, PERIODS} from '../../models/workRule';

@@ -2,7 +2,7 @@ import {TFunction} from 'i18next';
 import {Wording} from '../../components/wording';
 import {ConditionId, Period, RequiredLevel} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
-import {WorkBar} from '../../rules/workBars';
+import {WorkBan} from '../../rules/workBans';
 import {Allowance, isSharedTotal} from '../../rules/workHours';
 import {i18n} from '../../managers/translator';
 
@@ -27,7 +27,7 @@ export function explainAllowance(
   return t(`work.scope.${isSharedTotal(allowance) ? 'sharedTotal' : period}`);
 }
 
-export function describeBar(bar: WorkBar, {t, spell}: Wording): string {
+export function describeBan(bar: WorkBan, {t, spell}: Wording): string {
   const {waitMonths, minAttendancePercent, minGradeAverage} =
     bundledWorkRules().limits;
   return bar.reason === 'waiting'

@@ -4,7 +4,7 @@ import {IconButton} from '../../components/button';
 import {DueLine} from '../../components/dueLine';
 import {Icon} from '../../components/icon';
 import {Tappable} from '../../components/tappable';
-import {LimitedTextField} from '../../components/textField';
+import {LimitedTextField} from '../../components/form/textField';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {ChecklistItem, NOTE_LIMIT} from '../../models/checklist';

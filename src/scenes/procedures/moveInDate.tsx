@@ -1,5 +1,5 @@
 import {ReactElement, useState} from 'react';
-import {PickerField} from '../../components/pickerField';
+import {PickerField} from '../../components/form/pickerField';
 import {useWording} from '../../components/wording';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {tableEdits} from '../../redux/reducers/tablesSlice';

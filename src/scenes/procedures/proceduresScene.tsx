@@ -1,6 +1,6 @@
 import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {Choices} from '../../components/choices';
+import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
 import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';

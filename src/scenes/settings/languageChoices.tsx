@@ -1,5 +1,5 @@
 import {ReactElement} from 'react';
-import {Choices} from '../../components/choices';
+import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
 import {LANGUAGES, OWN_NAMES} from '../../models/language';
 import {editProfile} from '../../redux/editTasks';

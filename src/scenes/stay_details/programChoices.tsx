@@ -1,5 +1,5 @@
 import {memo, ReactElement} from 'react';
-import {Choices} from '../../components/choices';
+import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
 import {Program, PROGRAMS} from '../../models/profile';
 

@@ -1,11 +1,11 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Language} from '../models/language';
-import {layout} from '../styles/layout';
-import {SIZE} from '../styles/sizes';
-import {themedSheet, useTheme} from '../styles/theme';
-import {Tappable} from './tappable';
-import {Txt} from './txt';
+import {Language} from '../../models/language';
+import {layout} from '../../styles/layout';
+import {SIZE} from '../../styles/sizes';
+import {themedSheet, useTheme} from '../../styles/theme';
+import {Tappable} from '../tappable';
+import {Txt} from '../txt';
 
 export interface Choice<Value> {
   value: Value;

@@ -3,18 +3,18 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {ReactElement, useState} from 'react';
 import {Keyboard, Platform, StyleSheet} from 'react-native';
-import {deviceClock} from '../managers/clock';
-import {layout} from '../styles/layout';
-import {useTheme} from '../styles/theme';
-import {dayAt, instantAt, timeAt} from '../utils/calendarDay';
-import {Button} from './button';
-import {Dialog} from './dialog';
-import {Icon} from './icon';
+import {deviceClock} from '../../managers/clock';
+import {layout} from '../../styles/layout';
+import {useTheme} from '../../styles/theme';
+import {dayAt, instantAt, timeAt} from '../../utils/calendarDay';
+import {Button} from '../button';
+import {Dialog} from '../dialog';
+import {Icon} from '../icon';
 import {useInputStyles} from './labelled';
 import {PickerInputProps} from './pickerInputProps';
-import {Tappable} from './tappable';
-import {Txt} from './txt';
-import {useWording} from './wording';
+import {Tappable} from '../tappable';
+import {Txt} from '../txt';
+import {useWording} from '../wording';
 
 /** The picker deals in instants, so it is given and read in one stated zone. */
 interface Draft {

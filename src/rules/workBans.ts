@@ -3,7 +3,7 @@ import {WorkRulebook} from '../models/workRule';
 import {addMonths, CalendarDay} from '../utils/calendarDay';
 import {isInSituation, Worker} from './workHours';
 
-export type WorkBar =
+export type WorkBan =
   | {reason: 'expired' | 'lowAttendance' | 'lowGrades' | 'pastRegularPeriod'}
   | {reason: 'waiting'; through: CalendarDay};
 
@@ -16,13 +16,13 @@ const BARRING_SITUATIONS = [
 ] as const;
 
 /** Everything that forbids work today. An expired stay does so whatever the program. */
-export function barsToWork(
+export function bansOnWork(
   book: WorkRulebook,
   worker: Worker | null,
   {entryDate, expiryDate}: StayDates,
   today: CalendarDay,
-): WorkBar[] {
-  const bars: WorkBar[] =
+): WorkBan[] {
+  const bars: WorkBan[] =
     expiryDate && today > expiryDate ? [{reason: 'expired'}] : [];
   if (!worker) {
     return bars;

@@ -1,11 +1,11 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
-import {layout} from '../styles/layout';
-import {IconButton} from './button';
+import {layout} from '../../styles/layout';
+import {IconButton} from '../button';
 import {Labelled, LabelledProps} from './labelled';
 import {PickerInput} from './pickerInput';
 import {PickerInputProps} from './pickerInputProps';
-import {useWording} from './wording';
+import {useWording} from '../wording';
 
 type Props = LabelledProps & Omit<PickerInputProps, 'refused'>;
 

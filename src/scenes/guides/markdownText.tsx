@@ -3,11 +3,11 @@ import cjkFriendly from 'markdown-it-cjk-friendly';
 import {ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Markdown, {RenderRules} from 'react-native-markdown-display';
-import {textStyle} from '../styles/textStyles';
-import {useTheme} from '../styles/theme';
-import {typeface} from '../styles/typeface';
-import {TopRowsFirst} from './afterFirstPaint';
-import {useWording} from './wording';
+import {textStyle} from '../../styles/textStyles';
+import {useTheme} from '../../styles/theme';
+import {typeface} from '../../styles/typeface';
+import {TopRowsFirst} from '../../components/afterFirstPaint';
+import {useWording} from '../../components/wording';
 
 // Only what guides use, so no link or image can reach the network. Without the
 // plugin, bold text that ends in CJK punctuation keeps its asterisks.

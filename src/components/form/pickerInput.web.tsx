@@ -1,14 +1,14 @@
 import {ReactElement, SyntheticEvent, useEffect, useRef} from 'react';
 import {View} from 'react-native';
-import {isPlausibleDay} from '../rules/stayValidation';
-import {layout} from '../styles/layout';
-import {SIZE, TYPE} from '../styles/sizes';
-import {TEXT_ZOOM} from '../styles/textZoom';
-import {useTheme} from '../styles/theme';
-import {typeface} from '../styles/typeface';
+import {isPlausibleDay} from '../../rules/stayValidation';
+import {layout} from '../../styles/layout';
+import {SIZE, TYPE} from '../../styles/sizes';
+import {TEXT_ZOOM} from '../../styles/textZoom';
+import {useTheme} from '../../styles/theme';
+import {typeface} from '../../styles/typeface';
 import {PickerInputProps} from './pickerInputProps';
-import {Txt} from './txt';
-import {useWording} from './wording';
+import {Txt} from '../txt';
+import {useWording} from '../wording';
 
 const HALF_TYPED = 'half-typed';
 

@@ -2,7 +2,7 @@ import {hide as hideSplash} from 'expo-splash-screen';
 import {ReactElement, ReactNode, useDeferredValue, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {AfterFirstPaint} from '../components/afterFirstPaint';
-import {CookieEraser} from '../components/cookieEraser';
+import {CookieEraser} from '../scenes/links/cookieEraser';
 import {ToastHost} from '../components/toastHost';
 import {useWording, WordingProvider} from '../components/wording';
 import {describeDocument} from '../managers/documentLanguage';
@@ -10,10 +10,10 @@ import {useTracker, useTrackerDispatch} from '../redux/hooks';
 import {openStoredData} from '../redux/lifecycle';
 import {selectLanguage, selectProfile} from '../redux/selectors';
 import {SetupScene} from '../scenes/setup/setupScene';
-import {CrashNotice} from '../scenes/shell/crashGuard';
+import {CrashNotice} from '../scenes/shell/crashNotice';
 import {UnreadableScene} from '../scenes/shell/unreadable';
 import {useBundledFonts} from '../styles/fonts';
-import {Navigator} from './navigator';
+import {Navigator} from '../navigation/navigator';
 
 /** The navigator mounts last, so a link or a tap waits until there is data to show. */
 function CurrentStage(): ReactElement {

@@ -1,11 +1,11 @@
 import {ReactElement, useRef, useState} from 'react';
 import {WebView} from 'react-native-webview';
-import {showToast} from '../managers/toast';
-import {layout} from '../styles/layout';
-import {useHardwareBack} from './hardwareBack';
+import {showToast} from '../../managers/toast';
+import {layout} from '../../styles/layout';
+import {useHardwareBack} from '../../components/hardwareBack';
 import {PAGE_SCRIPT, UPLOAD_REFUSED} from './pageScript';
 import {PageViewerProps} from './pageViewerProps';
-import {useWording} from './wording';
+import {useWording} from '../../components/wording';
 
 const staysInViewer = (url: string): boolean =>
   /^(https:\/\/|about:)/i.test(url);

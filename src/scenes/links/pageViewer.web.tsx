@@ -1,9 +1,9 @@
 import {ReactElement, useEffect} from 'react';
 import {Linking} from 'react-native';
-import {Banner} from './banner';
-import {ScrollBody} from './frame';
+import {Banner} from '../../components/banner';
+import {ScrollBody} from '../../components/frame';
 import {PageViewerProps} from './pageViewerProps';
-import {useWording} from './wording';
+import {useWording} from '../../components/wording';
 
 /** Most sites refuse to be framed, so the page gets a tab of its own. */
 export function PageViewer({url}: PageViewerProps): ReactElement {

@@ -1,11 +1,11 @@
 import {ReactElement, useRef, useState} from 'react';
 import {TextInput, View} from 'react-native';
-import {textStyle} from '../styles/textStyles';
-import {useTheme} from '../styles/theme';
-import {countCharacters} from '../utils/typedText';
-import {useFocusReport} from './keyboardScroll';
+import {textStyle} from '../../styles/textStyles';
+import {useTheme} from '../../styles/theme';
+import {countCharacters} from '../../utils/typedText';
+import {useFocusReport} from '../keyboardScroll';
 import {Labelled, LabelledProps, useInputStyles} from './labelled';
-import {useWording} from './wording';
+import {useWording} from '../wording';
 
 // Far beyond any real number, and short enough to store.
 const LONGEST_NUMBER = 24;

@@ -1,6 +1,6 @@
 import {ReactElement} from 'react';
 import {Switch, View} from 'react-native';
-import {useTheme} from '../styles/theme';
+import {useTheme} from '../../styles/theme';
 
 /** Only the look of a switch: its row takes the tap and speaks for it. */
 export function SwitchMark({on}: {on: boolean}): ReactElement {

@@ -1,5 +1,5 @@
 import {ReactElement} from 'react';
-import {Icon} from './icon';
+import {Icon} from '../icon';
 
 /** The browser's Switch is a control of its own, which may not sit inside another. */
 export function SwitchMark({on}: {on: boolean}): ReactElement {

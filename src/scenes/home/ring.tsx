@@ -1,8 +1,8 @@
 import {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ProgressCircle} from 'react-native-progress/Circle';
-import {Accent} from '../styles/palette';
-import {useTheme} from '../styles/theme';
+import {Accent} from '../../styles/palette';
+import {useTheme} from '../../styles/theme';
 
 const WIDTH = 135;
 const THICKNESS = 12;

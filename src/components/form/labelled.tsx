@@ -1,10 +1,10 @@
 import {ReactElement, ReactNode, Ref} from 'react';
 import {View} from 'react-native';
-import {layout} from '../styles/layout';
-import {SIZE} from '../styles/sizes';
-import {themedSheet} from '../styles/theme';
-import {useAnnouncement} from './announcement';
-import {Txt} from './txt';
+import {layout} from '../../styles/layout';
+import {SIZE} from '../../styles/sizes';
+import {themedSheet} from '../../styles/theme';
+import {useAnnouncement} from '../announcement';
+import {Txt} from '../txt';
 
 export interface LabelledProps {
   label: string;

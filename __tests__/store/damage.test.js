@@ -161,11 +161,11 @@ describe('a bad value costs that field only', () => {
   });
 });
 
-describe('an unknown id', () => {
+describe('a bad id', () => {
   test.each([
-    ['reminderSettings', {type: 'birthday'}],
-    ['procedureStates', {procedureId: 'retired'}],
-    ['checklistStates', {itemId: 'retired'}],
+    ['reminderSettings', {type: 7}],
+    ['procedureStates', {procedureId: null}],
+    ['checklistStates', {itemId: ''}],
     ['gpaTerms', {id: 7}],
     ['gpaCourses', {id: 7}],
   ])('in %s costs that row only', async (name, id) => {

@@ -1,6 +1,5 @@
-import {boolean, object, ObjectSchema, string} from 'yup';
-import {CalendarDay} from '../utils/calendarDay';
-import {storedDay, storedText} from './fields';
+import {InferType, object} from 'yup';
+import {storedDay, storedFlag, storedId, storedText} from './fields';
 import {Translated} from './language';
 import {DeadlineRule, ProcedureId} from './procedure';
 
@@ -24,30 +23,17 @@ export interface ChecklistItem {
   procedureId: ProcedureId | null;
 }
 
-export interface ChecklistState {
-  itemId: string;
-  /** Unused on an item tied to a procedure, which has the procedure's tick. */
-  checked: boolean;
-  note: string;
-  moveInDate: CalendarDay | null;
-}
+export const storedChecklistState = object({
+  itemId: storedId,
+  // Unused on an item tied to a procedure, which has the procedure's tick.
+  checked: storedFlag,
+  note: storedText(NOTE_LIMIT),
+  moveInDate: storedDay,
+});
+
+export type ChecklistState = InferType<typeof storedChecklistState>;
 
 export const ADDRESS_ITEM_ID = 'report-address';
 
-export const UNTOUCHED_ITEM: Omit<ChecklistState, 'itemId'> = {
-  checked: false,
-  note: '',
-  moveInDate: null,
-};
-
-export const storedChecklistState = (
-  items: ChecklistItem[],
-): ObjectSchema<ChecklistState> =>
-  object({
-    itemId: string()
-      .oneOf(items.map(item => item.id))
-      .required(),
-    checked: boolean().required(),
-    note: storedText(NOTE_LIMIT),
-    moveInDate: storedDay,
-  });
+export const UNTOUCHED_ITEM: Omit<ChecklistState, 'itemId'> =
+  storedChecklistState.getDefault();

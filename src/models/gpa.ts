@@ -1,5 +1,6 @@
-import {number, object, ObjectSchema, string} from 'yup';
-import {storedInstant, storedText} from './fields';
+import {InferType, number, object, string} from 'yup';
+import {NumberRange} from '../utils/typedText';
+import {storedId, storedInstant, storedText} from './fields';
 
 export const SCALES = [4.5, 4.3, 4] as const;
 
@@ -12,45 +13,27 @@ export const NAME_LIMIT = 60;
 export const COURSE_LIMIT = 50;
 export const TERM_LIMIT = 100;
 
-export interface GpaTerm {
-  id: string;
-  name: string;
-  scale: Scale;
-  createdAt: string | null;
-}
+const storedFigure = ({min, max}: NumberRange) =>
+  number().min(min).max(max).nullable().default(null);
 
-export interface GpaCourse {
-  id: string;
-  termId: string;
-  name: string;
-  credits: number | null;
-  gradePoint: number | null;
-  /** Present only while the typed text is refused, so that it is not lost. */
-  refusedCredits?: string;
-  refusedGrade?: string;
-}
-
-export const storedTerm: ObjectSchema<GpaTerm> = object({
-  id: string().required(),
+export const storedTerm = object({
+  id: storedId,
   name: storedText(NAME_LIMIT),
-  scale: number<Scale>().oneOf(SCALES).required(),
+  scale: number<Scale>().oneOf(SCALES).default(DEFAULT_SCALE),
   createdAt: storedInstant,
 });
 
-export const storedCourse: ObjectSchema<GpaCourse> = object({
-  id: string().required(),
-  termId: string().required(),
+export const storedCourse = object({
+  id: storedId,
+  termId: storedId,
   name: storedText(NAME_LIMIT),
-  credits: number()
-    .min(CREDIT_RANGE.min)
-    .max(CREDIT_RANGE.max)
-    .nullable()
-    .defined(),
-  gradePoint: number()
-    .min(GRADE_RANGE.min)
-    .max(GRADE_RANGE.max)
-    .nullable()
-    .defined(),
+  credits: storedFigure(CREDIT_RANGE),
+  gradePoint: storedFigure(GRADE_RANGE),
+  // Present only while the typed text is refused, so that it is not lost.
   refusedCredits: string(),
   refusedGrade: string(),
 });
+
+export type GpaTerm = InferType<typeof storedTerm>;
+
+export type GpaCourse = InferType<typeof storedCourse>;

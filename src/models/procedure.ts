@@ -1,6 +1,6 @@
-import {boolean, object, ObjectSchema, string} from 'yup';
+import {boolean, InferType, object} from 'yup';
 import {CalendarDay} from '../utils/calendarDay';
-import {storedInstant} from './fields';
+import {storedId, storedInstant} from './fields';
 import {Translated} from './language';
 
 export const PROCEDURE_IDS = [
@@ -37,14 +37,10 @@ export interface Procedure {
   notes: Translated<string[]>;
 }
 
-export interface ProcedureState {
-  procedureId: ProcedureId;
-  done: boolean;
-  doneAt: string | null;
-}
-
-export const storedProcedureState: ObjectSchema<ProcedureState> = object({
-  procedureId: string().oneOf(PROCEDURE_IDS).required(),
+export const storedProcedureState = object({
+  procedureId: storedId,
   done: boolean().required(),
   doneAt: storedInstant,
 });
+
+export type ProcedureState = InferType<typeof storedProcedureState>;

@@ -1,5 +1,6 @@
-import {boolean, object, ObjectSchema, string} from 'yup';
+import {boolean, InferType, object} from 'yup';
 import {CalendarDay} from '../utils/calendarDay';
+import {storedId} from './fields';
 import {ProcedureId} from './procedure';
 
 export const REMINDER_TYPES = [
@@ -10,15 +11,12 @@ export const REMINDER_TYPES = [
 
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 
-export interface ReminderSetting {
-  type: ReminderType;
-  enabled: boolean;
-}
-
-export const storedReminderSetting: ObjectSchema<ReminderSetting> = object({
-  type: string().oneOf(REMINDER_TYPES).required(),
+export const storedReminderSetting = object({
+  type: storedId,
   enabled: boolean().required(),
 });
+
+export type ReminderSetting = InferType<typeof storedReminderSetting>;
 
 export interface ScheduledReminder {
   id: string;

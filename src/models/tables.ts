@@ -1,7 +1,8 @@
 import {ChecklistState} from './checklist';
 import {GpaCourse, GpaTerm} from './gpa';
+import {Language} from './language';
 import {ProcedureState} from './procedure';
-import {Profile} from './profile';
+import {blankProfile, Profile} from './profile';
 import {ReminderSetting} from './reminder';
 
 /** Everything that a student stores. */
@@ -18,3 +19,12 @@ export type TableName = keyof Tables;
 
 /** Tables that load, or fail to load, together. The countdown needs only `stay`. */
 export type TableGroup = 'stay' | 'checklist' | 'gpa';
+
+export const blankTables = (language: Language): Tables => ({
+  profile: blankProfile(language),
+  reminderSettings: [],
+  procedureStates: [],
+  checklistStates: [],
+  gpaTerms: [],
+  gpaCourses: [],
+});

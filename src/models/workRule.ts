@@ -25,19 +25,22 @@ export type ConditionId =
 
 export type SourceId = 'ministry' | 'universities';
 
-export interface WorkRule {
+/** 0 hours means not permitted. */
+type WeeklyLimit =
+  | {weeklyHours: number; unlimited: false}
+  | {weeklyHours: null; unlimited: true};
+
+export type WorkRule = WeeklyLimit & {
   program: Program;
   proficiencyMet: boolean;
   period: Period;
-  /** 0 means not permitted; null only with `unlimited`. */
-  weeklyHours: number | null;
-  unlimited: boolean;
+
   /** The hours are one total for weekdays and weekend together. */
   sharedTotal: boolean;
   conditions: ConditionId;
   referenceDate: CalendarDay;
   source: SourceId;
-}
+};
 
 /** Students who need the same Korean level. Associate students count as `lowerYears`. */
 export const LEVEL_GROUPS = [

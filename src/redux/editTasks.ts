@@ -1,6 +1,6 @@
 import {nanoid} from '@reduxjs/toolkit';
 import {ChecklistItem} from '../models/checklist';
-import {DEFAULT_SCALE, GpaCourse} from '../models/gpa';
+import {GpaCourse, storedTerm} from '../models/gpa';
 import {ProcedureId} from '../models/procedure';
 import {Profile} from '../models/profile';
 import {enterGrade} from '../rules/gpa';
@@ -64,9 +64,9 @@ export const addTerm =
     const id = nanoid();
     dispatch(
       tableEdits.termAdded({
+        ...storedTerm.getDefault(),
         id,
         name,
-        scale: DEFAULT_SCALE,
         createdAt: clock.now().toISOString(),
       }),
     );

@@ -1,10 +1,9 @@
 import {showToast} from '../managers/toast';
 import {translatorFor} from '../managers/translator';
-import {TableGroup, TableName} from '../models/tables';
+import {blankTables, TableGroup, TableName} from '../models/tables';
 import {eraseTables, setAside, writeTable} from '../repositories/tableStorage';
 import {LoadedTables, loadTables} from '../repositories/userTables';
 import {storageEvents} from './reducers/storageSlice';
-import {blankTables} from './reducers/tablesSlice';
 import {selectLanguage} from './selectors';
 import {Task, TrackerState} from './state';
 

@@ -1,8 +1,9 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {Language} from '../models/language';
+import {blankTables} from '../models/tables';
 import {createSerialQueue} from '../utils/serialQueue';
 import {changesReminderFacts} from './reducers/remindersSlice';
-import {blankTables, tablesSlice} from './reducers/tablesSlice';
+import {tablesSlice} from './reducers/tablesSlice';
 import {readClock} from './reducers/timeSlice';
 import {rebuildReminders} from './reminderTasks';
 import {Services, TrackerDispatch, trackerReducer, TrackerState} from './state';

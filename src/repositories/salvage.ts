@@ -1,14 +1,20 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {Allow, parse as parseCutOff} from 'partial-json';
-import {ObjectSchema, Schema} from 'yup';
-import {pause} from '../utils/pause';
+import {AnyObjectSchema, Schema} from 'yup';
+
+export type StoredRow = Record<string, unknown>;
 
 export interface Salvaged<T> {
   value: T;
   damaged: boolean;
 }
 
-const ROWS_BETWEEN_PAUSES = 25;
+/** How one table's rows are read. */
+export interface RowFormat {
+  schema: AnyObjectSchema;
+  /** Brings a row of an earlier release up to date, ahead of validation. */
+  upgrade?: (row: StoredRow) => StoredRow;
+}
 
 /** Of cut-off text, the complete rows or fields before the cut. */
 function readJson(text: string, openPart: number): Salvaged<unknown> {
@@ -23,88 +29,70 @@ function readJson(text: string, openPart: number): Salvaged<unknown> {
   }
 }
 
-type FieldChecks = Record<string, (value: unknown) => boolean>;
+const LOST = {value: null, damaged: true};
 
-/** Yup is slow and values repeat from row to row, so each is judged once. */
-function fieldChecks<Row extends object>(
-  schema: ObjectSchema<Row>,
-): FieldChecks {
-  return Object.fromEntries(
-    Object.entries(schema.fields).map(([key, field]) => [
-      key,
-      weakMapMemoize((value: unknown) =>
-        (field as Schema).isValidSync(value, {strict: true}),
-      ),
-    ]),
-  );
-}
-
-/** A bad field takes its default; the row is lost only if that field has none. */
-function checkRow<Row extends object>(
-  raw: unknown,
-  checks: FieldChecks,
-  defaults: Partial<Row>,
-): Salvaged<Row | null> {
-  if (typeof raw !== 'object' || raw === null || Array.isArray(raw)) {
-    return {value: null, damaged: true};
-  }
-  const fallback: Record<string, unknown> = defaults;
-  const given: Record<string, unknown> = {...defaults, ...raw};
-  const row: Record<string, unknown> = {};
-  const keys = Object.keys(raw);
-  let damaged =
-    keys.length === 0 || keys.some(key => !Object.hasOwn(checks, key));
-  for (const [key, isValid] of Object.entries(checks)) {
-    if (isValid(given[key])) {
-      row[key] = given[key];
-    } else if (key in fallback) {
-      row[key] = fallback[key];
-      damaged = true;
-    } else {
-      return {value: null, damaged: true};
+/** A bad field takes its default, and a field from a newer release is left as it is. */
+function rowReader(
+  {schema, upgrade = row => row}: RowFormat,
+  defaults: object,
+): (raw: unknown) => Salvaged<StoredRow | null> {
+  const fields = Object.entries(schema.fields).map(([key, field]) => ({
+    key,
+    fallback: (defaults as StoredRow)[key],
+    // Yup is slow and values repeat from row to row, so each is judged once.
+    isValid: weakMapMemoize((value: unknown) =>
+      (field as Schema).isValidSync(value, {strict: true}),
+    ),
+  }));
+  return raw => {
+    if (
+      typeof raw !== 'object' ||
+      !raw ||
+      !fields.some(({key}) => key in raw)
+    ) {
+      return LOST;
     }
-  }
-  return {value: row as Row, damaged};
+    const row: StoredRow = {...defaults, ...upgrade(raw as StoredRow)};
+    const bad = fields.filter(({key, isValid}) => !isValid(row[key]));
+    bad.forEach(({key, fallback}) => (row[key] = fallback));
+    return bad.some(({fallback}) => fallback === undefined)
+      ? LOST
+      : {value: row, damaged: bad.length > 0};
+  };
 }
 
-export function salvageObject<Row extends object>(
+export function salvageObject(
   text: string | null,
-  schema: ObjectSchema<Row>,
-  defaults: Row,
-): Salvaged<Row> {
+  format: RowFormat,
+  blank: object,
+): Salvaged<object> {
   if (text === null) {
-    return {value: defaults, damaged: false};
+    return {value: blank, damaged: false};
   }
   const json = readJson(text, Allow.OBJ);
-  const row = checkRow<Row>(json.value, fieldChecks(schema), defaults);
-  return {value: row.value ?? defaults, damaged: json.damaged || row.damaged};
+  const row = rowReader(format, blank)(json.value);
+  return {value: row.value ?? blank, damaged: json.damaged || row.damaged};
 }
 
-export async function salvageRows<Row extends object>(
+export function salvageRows(
   text: string | null,
-  schema: ObjectSchema<Row>,
-  idField: keyof Row,
-  defaults: Partial<Row>,
-): Promise<Salvaged<Row[]>> {
+  format: RowFormat,
+  idField: string,
+): Salvaged<StoredRow[]> {
   const json = readJson(text ?? '[]', Allow.ARR);
   if (!Array.isArray(json.value)) {
     return {value: [], damaged: true};
   }
-  const checks = fieldChecks(schema);
-  const rows = new Map<unknown, Row>();
-  let damaged = json.damaged;
-  for (const [index, raw] of json.value.entries()) {
-    const row = checkRow(raw, checks, defaults);
-    if (row.value && !rows.has(row.value[idField])) {
-      rows.set(row.value[idField], row.value);
-    }
-    damaged ||= row.damaged;
-    if ((index + 1) % ROWS_BETWEEN_PAUSES === 0) {
-      await pause();
+  const read = json.value.map(rowReader(format, format.schema.getDefault()));
+  const rows = new Map<unknown, StoredRow>();
+  for (const {value} of read) {
+    if (value && !rows.has(value[idField])) {
+      rows.set(value[idField], value);
     }
   }
   return {
     value: [...rows.values()],
-    damaged: damaged || rows.size < json.value.length,
+    damaged:
+      json.damaged || rows.size < read.length || read.some(row => row.damaged),
   };
 }

@@ -5,8 +5,7 @@ const FORMAT_PREFIX = 'v1:';
 
 const keyOf = (name: TableName): string => FORMAT_PREFIX + name;
 
-const keysUnder = async (prefix: string): Promise<string[]> =>
-  (await AsyncStorage.getAllKeys()).filter(key => key.startsWith(prefix));
+const ANY_FORMAT = /^v\d+:/;
 
 export const readTable = (name: TableName): Promise<string | null> =>
   AsyncStorage.getItem(keyOf(name));
@@ -22,7 +21,9 @@ export async function setAside(
   text: string,
 ): Promise<boolean> {
   const prefix = `${keyOf(name)}:damaged:`;
-  const keys = await keysUnder(prefix);
+  const keys = (await AsyncStorage.getAllKeys()).filter(key =>
+    key.startsWith(prefix),
+  );
   const copies = await Promise.all(keys.map(key => AsyncStorage.getItem(key)));
   if (copies.includes(text)) {
     return false;
@@ -36,7 +37,9 @@ export async function setAside(
 }
 
 export async function eraseTables(): Promise<void> {
-  const keys = await keysUnder(FORMAT_PREFIX);
+  const keys = (await AsyncStorage.getAllKeys()).filter(key =>
+    ANY_FORMAT.test(key),
+  );
   // AsyncStorage refuses an empty list.
   if (keys.length > 0) {
     await AsyncStorage.multiRemove(keys);

@@ -1,12 +1,11 @@
-import {storedChecklistState, UNTOUCHED_ITEM} from '../models/checklist';
-import {DEFAULT_SCALE, GpaTerm, storedCourse, storedTerm} from '../models/gpa';
+import {storedChecklistState} from '../models/checklist';
+import {GpaTerm, storedCourse, storedTerm} from '../models/gpa';
 import {Language} from '../models/language';
 import {storedProcedureState} from '../models/procedure';
-import {blankProfile, storedProfile} from '../models/profile';
+import {storedProfile} from '../models/profile';
 import {storedReminderSetting} from '../models/reminder';
-import {TableGroup, TableName, Tables} from '../models/tables';
-import {bundledChecklist} from './content';
-import {Salvaged, salvageObject, salvageRows} from './salvage';
+import {blankTables, TableGroup, TableName, Tables} from '../models/tables';
+import {RowFormat, salvageObject, salvageRows} from './salvage';
 import {readTable} from './tableStorage';
 
 export interface LoadedTables {
@@ -15,81 +14,65 @@ export interface LoadedTables {
   damagedText: Partial<Record<TableName, string>>;
 }
 
-type Opener<Name extends TableName> = (
-  text: string | null,
-) => Salvaged<Tables[Name]> | Promise<Salvaged<Tables[Name]>>;
+/** A table with no `id` is a single object. */
+const FORMATS: Record<TableName, RowFormat & {group: TableGroup; id?: string}> =
+  {
+    profile: {group: 'stay', schema: storedProfile},
+    reminderSettings: {
+      group: 'stay',
+      schema: storedReminderSetting,
+      id: 'type',
+    },
+    procedureStates: {
+      group: 'stay',
+      schema: storedProcedureState,
+      id: 'procedureId',
+    },
+    checklistStates: {
+      group: 'checklist',
+      schema: storedChecklistState,
+      id: 'itemId',
+    },
+    gpaTerms: {group: 'gpa', schema: storedTerm, id: 'id'},
+    gpaCourses: {group: 'gpa', schema: storedCourse, id: 'id'},
+  };
 
-const BLANK_TERM: Omit<GpaTerm, 'id'> = {
-  name: '',
-  scale: DEFAULT_SCALE,
-  createdAt: null,
-};
+/** Courses outlive a lost term: they get an unnamed one. */
+function termsForOrphans({
+  gpaTerms = [],
+  gpaCourses = [],
+}: Partial<Tables>): GpaTerm[] {
+  const lostIds = new Set(gpaCourses.map(course => course.termId));
+  gpaTerms.forEach(term => lostIds.delete(term.id));
+  return [...lostIds].map(id => ({...storedTerm.getDefault(), id}));
+}
 
 /** Rejects if any table of the group cannot be read. */
 export async function loadTables(
   group: TableGroup,
   language: Language,
 ): Promise<LoadedTables> {
+  const blank = blankTables(language);
+  const names = (Object.keys(FORMATS) as TableName[]).filter(
+    name => FORMATS[name].group === group,
+  );
+  const texts = await Promise.all(names.map(readTable));
   const loaded: LoadedTables = {tables: {}, damagedText: {}};
-
-  async function open<Name extends TableName>(
-    name: Name,
-    salvage: Opener<Name>,
-  ): Promise<Tables[Name]> {
-    const text = await readTable(name);
-    const {value, damaged} = await salvage(text);
-    loaded.tables[name] = value;
+  names.forEach((name, index) => {
+    const format = FORMATS[name];
+    const text = texts[index] ?? null;
+    const {value, damaged} = format.id
+      ? salvageRows(text, format, format.id)
+      : salvageObject(text, format, blank[name]);
+    Object.assign(loaded.tables, {[name]: value});
     if (damaged) {
       loaded.damagedText[name] = text ?? '';
     }
-    return value;
-  }
-
-  if (group === 'stay') {
-    await Promise.all([
-      open('profile', text =>
-        salvageObject(text, storedProfile, blankProfile(language)),
-      ),
-      open('reminderSettings', text =>
-        salvageRows(text, storedReminderSetting, 'type', {}),
-      ),
-      open('procedureStates', text =>
-        salvageRows(text, storedProcedureState, 'procedureId', {doneAt: null}),
-      ),
-    ]);
-  } else if (group === 'checklist') {
-    await open('checklistStates', text =>
-      salvageRows(
-        text,
-        storedChecklistState(bundledChecklist()),
-        'itemId',
-        UNTOUCHED_ITEM,
-      ),
-    );
-  } else {
-    const courses = await open('gpaCourses', text =>
-      salvageRows(text, storedCourse, 'id', {
-        name: '',
-        credits: null,
-        gradePoint: null,
-      }),
-    );
-    await open('gpaTerms', async text => {
-      const {value: terms, damaged} = await salvageRows(
-        text,
-        storedTerm,
-        'id',
-        BLANK_TERM,
-      );
-      // Courses outlive a lost term: they get an unnamed one.
-      const lostIds = new Set(courses.map(course => course.termId));
-      terms.forEach(term => lostIds.delete(term.id));
-      const standIns = [...lostIds].map(id => ({id, ...BLANK_TERM}));
-      return {
-        value: [...terms, ...standIns],
-        damaged: damaged || standIns.length > 0,
-      };
-    });
+  });
+  const standIns = termsForOrphans(loaded.tables);
+  if (standIns.length > 0) {
+    loaded.tables.gpaTerms?.push(...standIns);
+    loaded.damagedText.gpaTerms = texts[names.indexOf('gpaTerms')] ?? '';
   }
   return loaded;
 }

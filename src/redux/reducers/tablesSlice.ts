@@ -1,26 +1,22 @@
 import {createSlice, original, PayloadAction} from '@reduxjs/toolkit';
 import {ChecklistState, UNTOUCHED_ITEM} from '../../models/checklist';
-import {COURSE_LIMIT, GpaCourse, GpaTerm, TERM_LIMIT} from '../../models/gpa';
-import {Language} from '../../models/language';
+import {
+  COURSE_LIMIT,
+  GpaCourse,
+  GpaTerm,
+  storedCourse,
+  TERM_LIMIT,
+} from '../../models/gpa';
 import {ProcedureId} from '../../models/procedure';
-import {blankProfile, Profile} from '../../models/profile';
+import {Profile} from '../../models/profile';
 import {ReminderSetting} from '../../models/reminder';
-import {Tables} from '../../models/tables';
+import {blankTables, Tables} from '../../models/tables';
 import {ticksOutdatedBy} from '../../rules/completion';
 import {storageEvents} from './storageSlice';
 
 type Patch<Row, Id extends keyof Row> = PayloadAction<
   Pick<Row, Id> & Partial<Row>
 >;
-
-export const blankTables = (language: Language): Tables => ({
-  profile: blankProfile(language),
-  reminderSettings: [],
-  procedureStates: [],
-  checklistStates: [],
-  gpaTerms: [],
-  gpaCourses: [],
-});
 
 function untick(tables: Tables, id: ProcedureId): void {
   const tick = tables.procedureStates.find(state => state.procedureId === id);
@@ -43,6 +39,21 @@ function patchRow<Row extends {id: string}>(
   }
 }
 
+/** Patches a row in place, so that fields from a newer release survive. */
+function putRow<Row extends object>(
+  rows: Row[],
+  id: keyof Row,
+  patch: Partial<Row>,
+  ifNew: Row,
+): void {
+  const row = rows.find(each => each[id] === patch[id]);
+  if (row) {
+    Object.assign(row, patch);
+  } else {
+    rows.push(ifNew);
+  }
+}
+
 export const tablesSlice = createSlice({
   name: 'tables',
   initialState: blankTables('en'),
@@ -53,10 +64,7 @@ export const tablesSlice = createSlice({
       tables.profile = edited;
     },
     reminderSwitched(tables, {payload}: PayloadAction<ReminderSetting>) {
-      tables.reminderSettings = [
-        ...tables.reminderSettings.filter(({type}) => type !== payload.type),
-        payload,
-      ];
+      putRow(tables.reminderSettings, 'type', payload, payload);
     },
     procedureMarked(
       tables,
@@ -64,10 +72,8 @@ export const tablesSlice = createSlice({
         payload: {id, done, at},
       }: PayloadAction<{id: ProcedureId; done: boolean; at: string}>,
     ) {
-      tables.procedureStates = [
-        ...tables.procedureStates.filter(({procedureId}) => procedureId !== id),
-        {procedureId: id, done, doneAt: done ? at : null},
-      ];
+      const tick = {procedureId: id, done, doneAt: done ? at : null};
+      putRow(tables.procedureStates, 'procedureId', tick, tick);
       if (
         id === 'registration' &&
         !done &&
@@ -84,11 +90,10 @@ export const tablesSlice = createSlice({
       if (payload.moveInDate && payload.moveInDate !== row?.moveInDate) {
         untick(tables, 'address-report');
       }
-      if (row) {
-        Object.assign(row, payload);
-      } else {
-        tables.checklistStates.push({...UNTOUCHED_ITEM, ...payload});
-      }
+      putRow(tables.checklistStates, 'itemId', payload, {
+        ...UNTOUCHED_ITEM,
+        ...payload,
+      });
     },
     termAdded(tables, {payload}: PayloadAction<GpaTerm>) {
       if (tables.gpaTerms.length < TERM_LIMIT) {
@@ -116,10 +121,8 @@ export const tablesSlice = createSlice({
         ).length < COURSE_LIMIT
       ) {
         tables.gpaCourses.push({
+          ...storedCourse.getDefault(),
           ...payload,
-          name: '',
-          credits: null,
-          gradePoint: null,
         });
       }
     },

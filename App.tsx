@@ -1,15 +1,16 @@
 import {StatusBar} from 'expo-status-bar';
 import {ReactElement, useEffect, useState} from 'react';
-import GestureHandlerRootView from 'react-native-gesture-handler/lib/module/components/GestureHandlerRootView';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
+import {ClockContext} from './src/components/form/clockContext';
+import {Launch} from './src/launch/launch';
 import {deviceClock} from './src/managers/clock';
 import {deviceLanguage} from './src/managers/deviceLanguage';
 import {createDeviceScheduler} from './src/managers/deviceScheduler';
-import {Root} from './src/launch/launch';
 import {followDevice} from './src/redux/lifecycle';
 import {loadGroup} from './src/redux/storageTasks';
 import {createTrackerStore} from './src/redux/store';
@@ -31,7 +32,9 @@ export default function App(): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider>
           <Provider store={store}>
-            <Root />
+            <ClockContext value={deviceClock}>
+              <Launch />
+            </ClockContext>
           </Provider>
         </ThemeProvider>
         <StatusBar style="auto" />

@@ -2,6 +2,24 @@ const expo = require('eslint-config-expo/flat');
 const {defineConfig} = require('eslint/config');
 const globals = require('globals');
 
+// A layer imports only from those after it.
+const LAYERS =
+  'launch navigation scenes components styles redux repositories managers rules models utils'.split(
+    ' ',
+  );
+
+const LAYER_RULES = [
+  ...LAYERS.flatMap((layer, index) =>
+    LAYERS.slice(0, index).map(above => ({
+      target: `src/${layer}`,
+      from: `src/${above}`,
+      except:
+        layer === 'scenes' && above === 'navigation' ? ['./routes.ts'] : [],
+    })),
+  ),
+  {target: 'src/components', from: 'src/redux'},
+];
+
 module.exports = defineConfig([
   {ignores: ['dist', 'build', '.expo', 'android', 'ios', 'test-results']},
   expo,
@@ -10,6 +28,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-cycle': ['error', {ignoreExternal: true}],
+      'import/no-restricted-paths': ['error', {zones: LAYER_RULES}],
       'no-restricted-properties': [
         'error',
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale'].map(

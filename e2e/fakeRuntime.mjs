@@ -53,6 +53,8 @@ function reactNativeModules({tables, errors}) {
       enableMutationObserverByDefault: () => false,
     },
     EXDevLauncher: null,
+    // Expo falls back to this table, and would take the installed app for Expo Go.
+    ExpoGo: null,
     PlatformLocalStorage: null,
     RNC_AsyncSQLiteDBStorage: null,
     ExceptionsManager: {reportException: error => errors.push(error.message)},
@@ -77,11 +79,19 @@ function expoModules(phone) {
       getCalendars: () => [{timeZone: 'Asia/Seoul'}],
     },
     ExpoFontLoader: {
-      getLoadedFonts: () => ['Pretendard-Regular', 'Pretendard-Bold', 'Icons'],
+      getLoadedFonts: () => [
+        'Pretendard-Regular',
+        'Pretendard-Bold',
+        'MaterialDesignIcons',
+      ],
     },
     ExpoNotificationsEmitter: {getLastNotificationResponse: () => null},
     ExpoNotificationPermissionsModule: {
       getPermissionsAsync: async () => ({status: 'granted', granted: true}),
+    },
+    ExpoNotificationChannelManager: {
+      setNotificationChannelAsync: async (id, channel) =>
+        (phone.channels[id] = channel),
     },
     ExpoNotificationScheduler: {
       getAllScheduledNotificationsAsync: async () => [],
@@ -124,6 +134,7 @@ export function startBundle(code, tables) {
     splashShown: false,
     errors: [],
     scheduled: {},
+    channels: {},
     views: {props: {}, children: []},
     /** The text of the view with this test ID, if there is one. */
     read(testId) {
@@ -150,6 +161,8 @@ export function startBundle(code, tables) {
   const runtime = createContext({
     RN$Bridgeless: true,
     RN$registerCallableModule() {},
+    RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     __nativeComponentRegistry__hasComponent: () => true,
     nativeModuleProxy: modulesByName(reactNativeModules(phone), optional),
     nativeFabricUIManager: fabric(phone),

@@ -27,6 +27,9 @@ for (const platform of ['android', 'ios']) {
           channelId: 'deadlines',
         },
       });
+    expect(Object.keys(phone.channels)).toEqual(
+      platform === 'android' ? ['deadlines'] : [],
+    );
     expect(phone.splashShown).toBe(false);
     for (const [path, landmark, unfold] of SCREENS) {
       phone.openLink(`staytracker:/${path}`);

@@ -16,7 +16,7 @@ const text = String.fromCodePoint(...names.map(name => allGlyphs[name]));
 const glyphs = Object.fromEntries(names.map(name => [name, allGlyphs[name]]));
 writeFileSync(`${ASSETS}/icons.json`, `${JSON.stringify(glyphs, null, 2)}\n`);
 writeFileSync(
-  `${ASSETS}/icons.ttf`,
+  `${ASSETS}/fonts/MaterialDesignIcons.ttf`,
   await subsetFont(
     readFileSync(`${VENDOR}/Fonts/MaterialCommunityIcons.ttf`),
     text,

@@ -64,6 +64,14 @@ test('the six languages are declared', () => {
   expect(application.$['android:localeConfig']).toBe('@xml/locales_config');
 });
 
+test('the fonts are embedded', () => {
+  expect(ios.infoPlist.UIAppFonts).toEqual([
+    'Pretendard-Regular.otf',
+    'Pretendard-Bold.otf',
+    'MaterialDesignIcons.ttf',
+  ]);
+});
+
 test('remote updates are off', () => {
   expect(ios.expoPlist.EXUpdatesEnabled).toBe(false);
   expect(application['meta-data']).toContainEqual({

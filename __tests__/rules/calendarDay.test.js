@@ -4,9 +4,9 @@ import {
   isCalendarDay,
   isWeekend,
   knownZone,
-  spellDay,
   timeAt,
 } from '../../src/utils/calendarDay';
+import {spellDay} from '../../src/rules/spelling';
 import {forAll} from './forAll';
 import {
   countDays,

@@ -12,7 +12,7 @@ import {
   selectToday,
 } from '../../src/redux/selectors';
 import {bundledChecklist} from '../../src/repositories/content';
-import {spellDay} from '../../src/utils/calendarDay';
+import {spellDay} from '../../src/rules/spelling';
 import {phone} from '../support/fakePhone';
 import {RandomRun, storedFacts, TABLES} from './support/randomRun';
 import {

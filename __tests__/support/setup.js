@@ -32,7 +32,12 @@ jest.mock('react-native-safe-area-context', () => {
     SafeAreaProvider: ({children}) =>
       createElement(
         library.SafeAreaProvider,
-        {initialMetrics: {insets: require('./fakePhone').phone.insets}},
+        {
+          initialMetrics: {
+            insets: require('./fakePhone').phone.insets,
+            frame: {x: 0, y: 0, width: 390, height: 844},
+          },
+        },
         children,
       ),
   };

@@ -5,6 +5,7 @@ import {themedSheet} from '../styles/theme';
 import {Icon, IconName} from './icon';
 import {Tappable} from './tappable';
 import {Txt} from './txt';
+import {useWording} from './wording';
 
 type Kind = 'primary' | 'secondary' | 'plain' | 'destructive';
 
@@ -76,6 +77,19 @@ export function IconButton({
       style={styles.iconOnly}>
       <Icon name={icon} ink={ink} />
     </Tappable>
+  );
+}
+
+export function BackButton({onPress}: {onPress: () => void}): ReactElement {
+  const {t} = useWording();
+  return (
+    <IconButton
+      icon="arrow-left"
+      ink="text"
+      testID="back"
+      label={t('common.back')}
+      onPress={onPress}
+    />
   );
 }
 

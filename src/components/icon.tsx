@@ -23,7 +23,7 @@ export function Icon({
   const color = useTheme().palette.ink[ink];
   const style = cachedStyle(`icon ${color} ${size}`, () => ({
     color,
-    fontFamily: 'Icons',
+    fontFamily: 'MaterialDesignIcons',
     fontSize: size,
     lineHeight: size,
     width: size,

@@ -1,4 +1,4 @@
-import {memo, ReactElement, ReactNode} from 'react';
+import {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layout} from '../styles/layout';
 import {Ink} from '../styles/palette';
@@ -18,7 +18,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export const MenuRow = memo(function MenuRow({
+export function MenuRow({
   title,
   onPress,
   note,
@@ -53,7 +53,7 @@ export const MenuRow = memo(function MenuRow({
       <Icon name={chevron} ink="muted" />
     </Tappable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: {padding: 14},

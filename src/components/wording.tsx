@@ -1,17 +1,11 @@
 import {weakMapMemoize} from '@reduxjs/toolkit';
 import {TFunction} from 'i18next';
-import {
-  createContext,
-  memo,
-  ReactElement,
-  ReactNode,
-  use,
-  useMemo,
-} from 'react';
+import {createContext, ReactElement, ReactNode, use, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {i18n} from '../managers/translator';
 import {inLanguage, Language, Translated} from '../models/language';
-import {CalendarDay, spellDay} from '../utils/calendarDay';
+import {spellDay} from '../rules/spelling';
+import {CalendarDay} from '../utils/calendarDay';
 
 export interface Wording {
   language: Language;
@@ -23,7 +17,7 @@ export interface Wording {
 
 const WordingContext = createContext<Wording | null>(null);
 
-export const WordingProvider = memo(function WordingProvider({
+export function WordingProvider({
   language,
   children,
 }: {
@@ -45,7 +39,7 @@ export const WordingProvider = memo(function WordingProvider({
     [language, t],
   );
   return <WordingContext value={wording}>{children}</WordingContext>;
-});
+}
 
 export function useWording(): Wording {
   const wording = use(WordingContext);

@@ -1,19 +1,20 @@
 import {hide as hideSplash} from 'expo-splash-screen';
-import {ReactElement, ReactNode, useDeferredValue, useEffect} from 'react';
+import {ReactElement, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
-import {AfterFirstPaint} from '../components/afterFirstPaint';
-import {CookieEraser} from '../scenes/links/cookieEraser';
+import {View} from 'react-native';
 import {ToastHost} from '../components/toastHost';
 import {useWording, WordingProvider} from '../components/wording';
 import {describeDocument} from '../managers/documentLanguage';
+import {MainNavigator, SetupNavigator} from '../navigation/navigator';
 import {useTracker, useTrackerDispatch} from '../redux/hooks';
 import {openStoredData} from '../redux/lifecycle';
 import {selectLanguage, selectProfile} from '../redux/selectors';
-import {SetupScene} from '../scenes/setup/setupScene';
+import {CookieEraser} from '../scenes/links/cookieEraser';
 import {CrashNotice} from '../scenes/shell/crashNotice';
 import {UnreadableScene} from '../scenes/shell/unreadable';
 import {useBundledFonts} from '../styles/fonts';
-import {Navigator} from '../navigation/navigator';
+import {layout} from '../styles/layout';
+import {useTheme} from '../styles/theme';
 
 /** The navigator mounts last, so a link or a tap waits until there is data to show. */
 function CurrentStage(): ReactElement {
@@ -24,48 +25,38 @@ function CurrentStage(): ReactElement {
   if (!readable) {
     return <UnreadableScene />;
   }
-  return onboarded ? <Navigator /> : <SetupScene />;
+  return onboarded ? <MainNavigator /> : <SetupNavigator />;
 }
 
-/** What follows the first paint: toasts, reminders and the other tables. */
-function RestOfLaunch(): ReactElement {
+export function Launch(): ReactElement | null {
   const dispatch = useTrackerDispatch();
+  const {palette} = useTheme();
+  const language = useTracker(selectLanguage);
   const erasures = useTracker(state => state.storage.erasures);
+  const loaded = useTracker(state => state.storage.groups.stay !== 'loading');
+  const ready = useBundledFonts() && loaded;
+
+  // Reminders and grades wait for the first paint.
   useEffect(() => {
-    hideSplash();
-    void dispatch(openStoredData());
-  }, [dispatch]);
-  return (
-    <>
-      <ToastHost />
-      {erasures > 0 && <CookieEraser key={erasures} />}
-    </>
-  );
-}
+    if (ready) {
+      requestAnimationFrame(() =>
+        setTimeout(() => {
+          hideSplash();
+          void dispatch(openStoredData());
+        }),
+      );
+    }
+  }, [dispatch, ready]);
 
-/** A change here wakes every scene, hidden or not, so it follows that of the scene in view. */
-function AppWording({children}: {children: ReactNode}): ReactElement {
-  const language = useDeferredValue(useTracker(selectLanguage));
-  return <WordingProvider language={language}>{children}</WordingProvider>;
-}
-
-export function Root(): ReactElement | null {
-  const loading = useTracker(state => state.storage.groups.stay === 'loading');
-  const fontsReady = useBundledFonts();
-  if (loading || !fontsReady) {
-    return null;
-  }
-  return (
-    <AppWording>
-      <ErrorBoundary
-        fallbackRender={({resetErrorBoundary}) => (
-          <CrashNotice onRetry={resetErrorBoundary} />
-        )}>
-        <CurrentStage />
-      </ErrorBoundary>
-      <AfterFirstPaint>
-        <RestOfLaunch />
-      </AfterFirstPaint>
-    </AppWording>
-  );
+  return ready ? (
+    <WordingProvider language={language}>
+      <View role="main" style={[layout.fill, {backgroundColor: palette.page}]}>
+        <ErrorBoundary FallbackComponent={CrashNotice}>
+          <CurrentStage />
+        </ErrorBoundary>
+        <ToastHost />
+        {erasures > 0 && <CookieEraser key={erasures} />}
+      </View>
+    </WordingProvider>
+  ) : null;
 }

@@ -1,4 +1,5 @@
-import {deviceZone} from './deviceZone';
+import {getCalendars} from 'expo-localization';
+import {knownZone} from '../utils/calendarDay';
 
 export interface Clock {
   now(): Date;
@@ -7,5 +8,6 @@ export interface Clock {
 
 export const deviceClock: Clock = {
   now: () => new Date(),
-  zone: deviceZone,
+  // Asked of the system each time: Hermes keeps the old zone after a flight.
+  zone: () => knownZone(getCalendars()[0].timeZone),
 };

@@ -1,6 +1,6 @@
 import {Language} from '../models/language';
 import {ScheduledReminder} from '../models/reminder';
-import {spellDay} from '../utils/calendarDay';
+import {spellDay} from '../rules/spelling';
 import {WordedReminder} from './reminderScheduler';
 import {translatorFor} from './translator';
 

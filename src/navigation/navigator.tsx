@@ -1,8 +1,11 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import {memo, ReactElement, useMemo} from 'react';
+import {ParseKeys} from 'i18next';
+import {ComponentType, ReactElement} from 'react';
 import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
+import {BackButton} from '../components/button';
+import {useWording} from '../components/wording';
 import {useTracker} from '../redux/hooks';
 import {ContactsScene} from '../scenes/contacts/contactsScene';
 import {ConverterScene} from '../scenes/gpa/converterScene';
@@ -15,11 +18,11 @@ import {LinksScene} from '../scenes/links/linksScene';
 import {WorkRulesScene} from '../scenes/part_time/workRulesScene';
 import {ProcedureScene} from '../scenes/procedures/procedureScene';
 import {SettingsScene} from '../scenes/settings/settingsScene';
+import {SetupScene} from '../scenes/setup/setupScene';
 import {StayScene} from '../scenes/stay_details/stayScene';
-import {useTheme} from '../styles/theme';
 import {linking} from './linking';
+import {guardedScene, useNavigationTheme} from './look';
 import {StackRoutes} from './routes';
-import {sceneLayout} from './sceneLayout';
 import {MainTabs} from './tabs';
 
 // Already on for phones. It takes hidden tabs out of the layout and the focus order.
@@ -29,53 +32,70 @@ if (Platform.OS === 'web') {
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export const Navigator = memo(function Navigator(): ReactElement {
-  const {palette} = useTheme();
-  const erasures = useTracker(state => state.storage.erasures);
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: palette.dark,
-      colors: {
-        primary: palette.ink.blue,
-        background: palette.page,
-        card: palette.card,
-        text: palette.ink.text,
-        border: palette.hairline,
-        notification: palette.ink.urgent,
-      },
-    }),
-    [palette],
+// With inline requires, a scene and its libraries load on the first visit.
+// A header holds one line, so a page puts a long title of its own under it.
+const SCENES: Record<
+  Exclude<keyof StackRoutes, 'Tabs' | 'Setup'>,
+  [title: ParseKeys, scene: () => unknown]
+> = {
+  Stay: ['stay.title', () => StayScene],
+  Procedure: ['tabs.procedures', () => ProcedureScene],
+  WorkRules: ['work.rules.title', () => WorkRulesScene],
+  GpaConverter: ['gpa.converter', () => ConverterScene],
+  GpaTerms: ['gpa.calculator', () => TermsScene],
+  GpaTerm: ['gpa.calculator', () => TermScene],
+  Guides: ['guides.title', () => GuidesScene],
+  Guide: ['guides.title', () => GuideScene],
+  Contacts: ['contacts.title', () => ContactsScene],
+  Links: ['links.title', () => LinksScene],
+  Link: ['links.title', () => LinkScene],
+  Settings: ['settings.title', () => SettingsScene],
+};
+
+/** Setup has no links, so one that arrives waits for the main navigator. */
+export function SetupNavigator(): ReactElement {
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator>
+        <Stack.Screen name="Setup" getComponent={() => SetupScene} />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
-  // `getComponent` with inline requires loads a scene, and its libraries, on first visit.
+}
+
+export function MainNavigator(): ReactElement {
+  const {t} = useWording();
+  const erasures = useTracker(state => state.storage.erasures);
   return (
     <NavigationContainer
       linking={linking}
-      theme={theme}
+      theme={useNavigationTheme()}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
-        screenOptions={{headerShown: false}}
-        screenLayout={sceneLayout}>
+        screenLayout={guardedScene}
+        screenOptions={({navigation}) => ({
+          // The library's button is under 48 px in a browser, and speaks the system's language on a phone.
+          headerLeft: () => <BackButton onPress={navigation.goBack} />,
+        })}>
         {/* A new key starts again from Home, so that no screen remembers what was typed in it. */}
         <Stack.Group navigationKey={`cleared-${erasures}`}>
-          <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="Stay" getComponent={() => StayScene} />
-          <Stack.Screen name="Procedure" getComponent={() => ProcedureScene} />
-          <Stack.Screen name="WorkRules" getComponent={() => WorkRulesScene} />
           <Stack.Screen
-            name="GpaConverter"
-            getComponent={() => ConverterScene}
+            name="Tabs"
+            component={MainTabs}
+            options={{headerShown: false}}
           />
-          <Stack.Screen name="GpaTerms" getComponent={() => TermsScene} />
-          <Stack.Screen name="GpaTerm" getComponent={() => TermScene} />
-          <Stack.Screen name="Guides" getComponent={() => GuidesScene} />
-          <Stack.Screen name="Guide" getComponent={() => GuideScene} />
-          <Stack.Screen name="Contacts" getComponent={() => ContactsScene} />
-          <Stack.Screen name="Links" getComponent={() => LinksScene} />
-          <Stack.Screen name="Link" getComponent={() => LinkScene} />
-          <Stack.Screen name="Settings" getComponent={() => SettingsScene} />
+          {Object.entries(SCENES).map(([name, [title, scene]]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof StackRoutes}
+              getComponent={scene as () => ComponentType}
+              options={{title: t(title)}}
+            />
+          ))}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );
-});
+}

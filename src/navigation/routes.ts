@@ -11,6 +11,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Setup: undefined;
   Stay: undefined;
   Procedure: {id: ProcedureId};
   WorkRules: undefined;

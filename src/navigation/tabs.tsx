@@ -1,32 +1,107 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {ReactElement, useState} from 'react';
-import {Modal, TextInput} from 'react-native';
-import {useWarmUp} from '../components/warmUp';
+import {ReactElement} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {IconButton} from '../components/button';
+import {Icon, IconName} from '../components/icon';
+import {useWording} from '../components/wording';
 import {StayOverviewScene} from '../scenes/home/stayOverviewScene';
 import {InfoScene} from '../scenes/info/infoScene';
 import {PartTimeScene} from '../scenes/part_time/partTimeScene';
 import {ProceduresScene} from '../scenes/procedures/proceduresScene';
-import {TabRoutes} from './routes';
-import {sceneLayout} from './sceneLayout';
-import {TabBar} from './tabBar';
+import {TYPE} from '../styles/sizes';
+import {useTheme} from '../styles/theme';
+import {guardedScene} from './look';
+import {SceneProps, TabRoutes} from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-export function MainTabs(): ReactElement {
-  const [lazy, setLazy] = useState(true);
-  useWarmUp(() => {
-    setLazy(false);
-    return [Modal, TextInput];
-  });
+const BAR_HEIGHT = 56;
+
+const tab = (
+  tabBarButtonTestID: string,
+  tabBarLabel: string,
+  chosenIcon: IconName,
+  icon: IconName,
+) => ({
+  tabBarButtonTestID,
+  tabBarLabel,
+  tabBarAccessibilityLabel: tabBarLabel,
+  title: tabBarLabel,
+  tabBarIcon: ({focused}: {focused: boolean}) => (
+    <Icon name={focused ? chosenIcon : icon} ink={focused ? 'blue' : 'muted'} />
+  ),
+});
+
+export function MainTabs({navigation}: SceneProps<'Tabs'>): ReactElement {
+  const {t} = useWording();
+  const {palette} = useTheme();
+  const {bottom} = useSafeAreaInsets();
   return (
     <Tab.Navigator
-      screenLayout={sceneLayout}
-      tabBar={props => <TabBar {...props} />}
-      screenOptions={{headerShown: false, lazy}}>
-      <Tab.Screen name="Home" getComponent={() => StayOverviewScene} />
-      <Tab.Screen name="Procedures" getComponent={() => ProceduresScene} />
-      <Tab.Screen name="PartTime" getComponent={() => PartTimeScene} />
-      <Tab.Screen name="Info" getComponent={() => InfoScene} />
+      screenLayout={guardedScene}
+      screenOptions={{
+        headerTitleAlign: 'left',
+        headerTitleAllowFontScaling: false,
+        headerTitleStyle: {fontSize: TYPE.title.size},
+        tabBarInactiveTintColor: palette.ink.muted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontSize: TYPE.tab.size,
+          lineHeight: TYPE.tab.line,
+          marginHorizontal: -4,
+        },
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: {height: BAR_HEIGHT + bottom},
+      }}>
+      <Tab.Screen
+        name="Home"
+        getComponent={() => StayOverviewScene}
+        options={{
+          ...tab('tab-home', t('tabs.home'), 'home', 'home-outline'),
+          title: t('home.title'),
+          headerRight: () => (
+            <IconButton
+              testID="edit-dates"
+              icon="calendar-edit"
+              label={t('home.editDates')}
+              onPress={() => navigation.navigate('Stay')}
+            />
+          ),
+        }}
+      />
+      <Tab.Screen
+        name="Procedures"
+        getComponent={() => ProceduresScene}
+        options={tab(
+          'tab-procedures',
+          t('tabs.procedures'),
+          'clipboard-check',
+          'clipboard-check-outline',
+        )}
+      />
+      <Tab.Screen
+        name="PartTime"
+        getComponent={() => PartTimeScene}
+        options={{
+          ...tab(
+            'tab-part-time',
+            t('tabs.partTime'),
+            'briefcase-clock',
+            'briefcase-clock-outline',
+          ),
+          title: t('work.title'),
+        }}
+      />
+      <Tab.Screen
+        name="Info"
+        getComponent={() => InfoScene}
+        options={tab(
+          'tab-info',
+          t('tabs.info'),
+          'information',
+          'information-outline',
+        )}
+      />
     </Tab.Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import {
+  REMINDER_TYPES,
   ReminderSetting,
   ReminderType,
-  REMINDER_TYPES,
   ScheduledReminder,
 } from '../models/reminder';
 import {Tables} from '../models/tables';

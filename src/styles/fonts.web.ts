@@ -1,7 +1,7 @@
 import {Asset} from 'expo-asset';
+import icons from '../assets/fonts/MaterialDesignIcons.ttf';
 import bold from '../assets/fonts/Pretendard-Bold.woff2';
 import regular from '../assets/fonts/Pretendard-Regular.woff2';
-import icons from '../assets/icons.ttf';
 
 function addFace(
   family: string,
@@ -15,7 +15,7 @@ function addFace(
 
 addFace('Pretendard', regular, {weight: '400', display: 'swap'});
 addFace('Pretendard', bold, {weight: '700', display: 'swap'});
-addFace('Icons', icons, {display: 'block'});
+addFace('MaterialDesignIcons', icons, {display: 'block'});
 
 /** A browser fetches a font when it is first used and redraws by itself, so nothing waits. */
 export const useBundledFonts = (): boolean => true;

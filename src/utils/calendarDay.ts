@@ -1,6 +1,5 @@
 import moment from 'moment';
 import zoned from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
-import type {Language} from '../models/language';
 
 /** `YYYY-MM-DD`. Such strings compare in calendar order. */
 export type CalendarDay = string;
@@ -8,25 +7,8 @@ export type CalendarDay = string;
 /** `HH:mm`. */
 export type TimeOfDay = string;
 
-/** Stands for the JavaScript engine's own zone, in place of a zone's name. */
-export const ENGINE_ZONE = 'engine';
-
 const DAY_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
-
-// Each spells the month or marks it, so that it cannot be read as the day.
-// `@` stands for the weekday, and the weekdays start on Sunday.
-const SPOKEN_FORMATS: Record<Language, [format: string, weekdays: string]> = {
-  ko: ['YYYY년 M월 D일(@)', '일,월,화,수,목,금,토'],
-  en: ['@, D MMM YYYY', 'Sun,Mon,Tue,Wed,Thu,Fri,Sat'],
-  'zh-Hans': ['YYYY年M月D日（周@）', '日,一,二,三,四,五,六'],
-  'zh-Hant': ['YYYY年M月D日（週@）', '日,一,二,三,四,五,六'],
-  vi: [
-    '@, D [tháng] M, YYYY',
-    'chủ nhật,thứ hai,thứ ba,thứ tư,thứ năm,thứ sáu,thứ bảy',
-  ],
-  ja: ['YYYY年M月D日（@）', '日,月,火,水,木,金,土'],
-};
 
 // UTC has no skipped midnights, so day arithmetic there is exact.
 function onCalendar(day: CalendarDay): moment.Moment {
@@ -53,30 +35,29 @@ export const daysBetween = (from: CalendarDay, to: CalendarDay): number =>
 export const isWeekend = (day: CalendarDay): boolean =>
   onCalendar(day).isoWeekday() >= 6;
 
-const inZone = (time: Date | string, zone: string): moment.Moment =>
-  zone === ENGINE_ZONE ? moment(time) : zoned.tz(time, zone);
-
 export const dayAt = (instant: Date | string, zone: string): CalendarDay =>
-  inZone(new Date(instant), zone).format(DAY_FORMAT);
+  zoned.tz(new Date(instant), zone).format(DAY_FORMAT);
 
 export const timeAt = (instant: Date | string, zone: string): TimeOfDay =>
-  inZone(new Date(instant), zone).format(TIME_FORMAT);
+  zoned.tz(new Date(instant), zone).format(TIME_FORMAT);
 
 export const instantAt = (
   day: CalendarDay,
   time: TimeOfDay,
   zone: string,
-): Date => inZone(`${day}T${time}`, zone).toDate();
+): Date => zoned.tz(`${day}T${time}`, zone).toDate();
 
 export const timeOfDay = (hour: number, minute: number): TimeOfDay =>
   [hour, minute].map(part => String(part).padStart(2, '0')).join(':');
 
-export function spellDay(day: CalendarDay, language: Language): string {
-  const [format, weekdays] = SPOKEN_FORMATS[language];
+/** `@` in the format stands for the weekday's name. The names start on Sunday. */
+export function formatDay(
+  day: CalendarDay,
+  format: string,
+  weekdays: string[],
+): string {
   const date = onCalendar(day);
-  return date
-    .format(format)
-    .replace('@', weekdays.split(',')[date.day()] ?? '');
+  return date.format(format).replace('@', weekdays[date.day()] ?? '');
 }
 
 /** Android may report a bare offset such as `GMT+09:00`, which names no zone. */

@@ -1,4 +1,4 @@
-import {ReactElement, ReactNode, Ref} from 'react';
+import {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {SIZE} from '../../styles/sizes';
@@ -18,11 +18,10 @@ export function Labelled({
   hint,
   error,
   children,
-  ref,
-}: LabelledProps & {children: ReactNode; ref?: Ref<View>}): ReactElement {
+}: LabelledProps & {children: ReactNode}): ReactElement {
   useAnnouncement(error);
   return (
-    <View ref={ref} collapsable={false} style={layout.tightStack}>
+    <View style={layout.tightStack}>
       <Txt variant="label">{label}</Txt>
       {hint !== undefined && (
         <Txt variant="caption" ink="muted">

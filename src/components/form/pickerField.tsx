@@ -2,10 +2,10 @@ import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {IconButton} from '../button';
+import {useWording} from '../wording';
 import {Labelled, LabelledProps} from './labelled';
 import {PickerInput} from './pickerInput';
 import {PickerInputProps} from './pickerInputProps';
-import {useWording} from '../wording';
 
 type Props = LabelledProps & Omit<PickerInputProps, 'refused'>;
 

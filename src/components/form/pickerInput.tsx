@@ -3,18 +3,19 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import {ReactElement, useState} from 'react';
 import {Keyboard, Platform, StyleSheet} from 'react-native';
-import {deviceClock} from '../../managers/clock';
+import {Clock} from '../../managers/clock';
 import {layout} from '../../styles/layout';
 import {useTheme} from '../../styles/theme';
 import {dayAt, instantAt, timeAt} from '../../utils/calendarDay';
 import {Button} from '../button';
 import {Dialog} from '../dialog';
 import {Icon} from '../icon';
-import {useInputStyles} from './labelled';
-import {PickerInputProps} from './pickerInputProps';
 import {Tappable} from '../tappable';
 import {Txt} from '../txt';
 import {useWording} from '../wording';
+import {useClock} from './clockContext';
+import {useInputStyles} from './labelled';
+import {PickerInputProps} from './pickerInputProps';
 
 /** The picker deals in instants, so it is given and read in one stated zone. */
 interface Draft {
@@ -22,9 +23,13 @@ interface Draft {
   zone: string;
 }
 
-function draftOf(mode: PickerInputProps['mode'], value: string | null): Draft {
-  const zone = deviceClock.zone();
-  const today = dayAt(deviceClock.now(), zone);
+function draftOf(
+  mode: PickerInputProps['mode'],
+  value: string | null,
+  clock: Clock,
+): Draft {
+  const zone = clock.zone();
+  const today = dayAt(clock.now(), zone);
   // Noon, because some zones skip midnight.
   const instant =
     mode === 'date'
@@ -32,8 +37,6 @@ function draftOf(mode: PickerInputProps['mode'], value: string | null): Draft {
       : instantAt(today, value ?? '12:00', zone);
   return {instant, zone};
 }
-
-export const warmUpPicker = (): unknown => DateTimePicker;
 
 export function PickerInput({
   mode,
@@ -44,6 +47,7 @@ export function PickerInput({
   testID,
 }: PickerInputProps): ReactElement {
   const input = useInputStyles();
+  const clock = useClock();
   const {palette} = useTheme();
   const {t, language, spell} = useWording();
   // iOS reports nothing for the date that it already shows, so it edits a draft that Done accepts.
@@ -62,7 +66,7 @@ export function PickerInput({
 
   function open(): void {
     Keyboard.dismiss();
-    const start = draftOf(mode, value);
+    const start = draftOf(mode, value, clock);
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         mode,

@@ -6,20 +6,11 @@ import {SIZE, TYPE} from '../../styles/sizes';
 import {TEXT_ZOOM} from '../../styles/textZoom';
 import {useTheme} from '../../styles/theme';
 import {typeface} from '../../styles/typeface';
-import {PickerInputProps} from './pickerInputProps';
 import {Txt} from '../txt';
 import {useWording} from '../wording';
+import {PickerInputProps} from './pickerInputProps';
 
 const HALF_TYPED = 'half-typed';
-
-/** The browser loads its calendar data and icon for the first date input that it lays out. */
-export function warmUpPicker(): void {
-  const input = document.createElement('input');
-  input.type = 'date';
-  document.body.append(input);
-  input.getBoundingClientRect();
-  input.remove();
-}
 
 export function PickerInput({
   mode,

@@ -1,9 +1,9 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {layout} from '../../styles/layout';
-import {SwitchMark} from './switchMark';
 import {Tappable} from '../tappable';
 import {Txt} from '../txt';
+import {SwitchMark} from './switchMark';
 
 interface Props {
   label: string;

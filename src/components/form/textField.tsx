@@ -1,11 +1,10 @@
-import {ReactElement, useRef, useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {ReactElement, useState} from 'react';
+import {TextInput} from 'react-native';
 import {textStyle} from '../../styles/textStyles';
 import {useTheme} from '../../styles/theme';
 import {countCharacters} from '../../utils/typedText';
-import {useFocusReport} from '../keyboardScroll';
-import {Labelled, LabelledProps, useInputStyles} from './labelled';
 import {useWording} from '../wording';
+import {Labelled, LabelledProps, useInputStyles} from './labelled';
 
 // Far beyond any real number, and short enough to store.
 const LONGEST_NUMBER = 24;
@@ -29,19 +28,17 @@ export function TextField({
   const styles = useInputStyles();
   const {palette} = useTheme();
   const {language} = useWording();
-  const reportFocus = useFocusReport();
-  const field = useRef<View>(null);
+
   const refused = labelled.error !== undefined;
   return (
-    <Labelled ref={field} {...labelled}>
+    <Labelled {...labelled}>
       <TextInput
         testID={testID}
         aria-label={labelled.label}
         aria-invalid={refused}
         value={value}
         onChangeText={onChange}
-        onFocus={() => reportFocus(field.current)}
-        onBlur={() => reportFocus(null)}
+
         autoFocus={autoFocus}
         autoComplete="off"
         inputMode={kind === 'number' ? 'decimal' : 'text'}

@@ -1,6 +1,5 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
-import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {KoreanName} from '../../components/bullets';
 import {CallButton} from '../../components/callButton';
 import {Card} from '../../components/card';
@@ -9,7 +8,7 @@ import {useWording} from '../../components/wording';
 import {Contact} from '../../models/contact';
 import {bundledContacts} from '../../repositories/content';
 import {layout} from '../../styles/layout';
-import {Page} from '../shell/page';
+import {ListPage} from '../shell/page';
 
 function ContactCard({contact}: {contact: Contact}): ReactElement {
   const {pick} = useWording();
@@ -41,13 +40,11 @@ function ContactCard({contact}: {contact: Contact}): ReactElement {
 }
 
 export function ContactsScene(): ReactElement {
-  const {t} = useWording();
-  const cards = bundledContacts().map(contact => (
-    <ContactCard key={contact.id} contact={contact} />
-  ));
   return (
-    <Page title={t('contacts.title')}>
-      <TopRowsFirst count={2}>{cards}</TopRowsFirst>
-    </Page>
+    <ListPage
+      rows={bundledContacts()}
+      rowsInView={5}
+      renderRow={contact => <ContactCard contact={contact} />}
+    />
   );
 }

@@ -38,7 +38,7 @@ export function ConverterScene(): ReactElement {
       : undefined,
   );
   return (
-    <Page title={t('gpa.converter')}>
+    <Page>
       <Card>
         <ScaleChoices
           testPrefix="gpa-from"

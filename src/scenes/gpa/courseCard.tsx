@@ -1,9 +1,9 @@
-import {memo, ReactElement, useDeferredValue, useState} from 'react';
+import {memo, ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {Button, IconButton} from '../../components/button';
 import {Card} from '../../components/card';
-import {Choices} from '../../components/form/choices';
 import {Dialog} from '../../components/dialog';
+import {Choices} from '../../components/form/choices';
 import {LimitedTextField, TextField} from '../../components/form/textField';
 import {useWording} from '../../components/wording';
 import {CREDIT_RANGE, GpaCourse, NAME_LIMIT, Scale} from '../../models/gpa';
@@ -67,7 +67,8 @@ interface Props {
   scale: Scale;
 }
 
-const CourseFields = memo(function CourseFields({
+// Without memo, a keystroke redraws every card in the term.
+export const CourseCard = memo(function CourseCard({
   course,
   number,
   scale,
@@ -149,14 +150,3 @@ const CourseFields = memo(function CourseFields({
     </Card>
   );
 });
-
-/** A new scale or numbering touches every card, so the cards follow a moment after the GPA. */
-export function CourseCard({course, number, scale}: Props): ReactElement {
-  return (
-    <CourseFields
-      course={course}
-      number={useDeferredValue(number)}
-      scale={useDeferredValue(scale)}
-    />
-  );
-}

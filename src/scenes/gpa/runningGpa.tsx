@@ -1,24 +1,20 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
-import {shallowEqual} from 'react-redux';
+import {ActionBar} from '../../components/actionBar';
 import {useAnnouncement} from '../../components/announcement';
 import {Tinted} from '../../components/banner';
-import {ActionBar} from '../../components/frame';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {GpaTerm} from '../../models/gpa';
-import {useTracker} from '../../redux/hooks';
-import {selectCourses} from '../../redux/selectors';
-import {termResult} from '../../rules/gpa';
+import {TermResult} from '../../rules/gpa';
 import {layout} from '../../styles/layout';
 
-export function RunningGpa({term}: {term: GpaTerm}): ReactElement {
+export function RunningGpa({
+  gpa,
+  credits,
+  invalid,
+  unfinished,
+}: TermResult): ReactElement {
   const {t} = useWording();
-  const courses = useTracker(
-    state => selectCourses(state, term.id),
-    shallowEqual,
-  );
-  const {gpa, credits, invalid, unfinished} = termResult(courses, term.scale);
   const accent = invalid ? 'urgent' : 'blue';
   useAnnouncement(gpa === null ? undefined : `${t('gpa.gpa')} ${gpa}`);
   return (

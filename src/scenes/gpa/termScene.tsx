@@ -1,70 +1,84 @@
-import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Banner} from '../../components/banner';
-import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {ConfirmButton} from '../../components/confirmButton';
 import {LimitedTextField} from '../../components/form/textField';
 import {useWording} from '../../components/wording';
-import {COURSE_LIMIT, GpaTerm, NAME_LIMIT} from '../../models/gpa';
+import {COURSE_LIMIT, NAME_LIMIT} from '../../models/gpa';
 import {SceneProps} from '../../navigation/routes';
 import {addCourse} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {tableEdits} from '../../redux/reducers/tablesSlice';
 import {selectCourses} from '../../redux/selectors';
+import {termResult} from '../../rules/gpa';
 import {NotFound} from '../shell/notFound';
-import {Page} from '../shell/page';
+import {ListPage, Page} from '../shell/page';
 import {WhenLoaded} from '../shell/unreadable';
 import {CourseCard} from './courseCard';
 import {RunningGpa} from './runningGpa';
 import {ScaleChoices} from './scaleChoices';
 
-function CourseList({term}: {term: GpaTerm}): ReactElement {
+export function TermScene({
+  route,
+  navigation,
+}: SceneProps<'GpaTerm'>): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
-  const courses = useTracker(
-    state => selectCourses(state, term.id),
-    shallowEqual,
+  const {id} = route.params;
+  const term = useTracker(state =>
+    state.tables.gpaTerms.find(each => each.id === id),
   );
-  const cards = courses.map((course, index) => (
-    <CourseCard
-      key={course.id}
-      course={course}
-      number={index + 1}
-      scale={term.scale}
-    />
-  ));
+  const courses = useTracker(state => selectCourses(state, id), shallowEqual);
+  if (!term) {
+    return (
+      <Page>
+        <WhenLoaded group="gpa">
+          <NotFound />
+        </WhenLoaded>
+      </Page>
+    );
+  }
   return (
-    <>
-      <TopRowsFirst count={1}>{cards}</TopRowsFirst>
-      {courses.length < COURSE_LIMIT ? (
-        <Button
-          kind="secondary"
-          testID="add-course"
-          icon="plus"
-          label={t('gpa.addCourse')}
-          onPress={() => dispatch(addCourse(term.id))}
-        />
-      ) : (
-        <Banner
-          accent="prepare"
-          icon="alert"
-          text={t('gpa.courseLimit', {limit: COURSE_LIMIT})}
-        />
+    <ListPage
+      key={id}
+      rows={courses}
+      rowsInView={3}
+      renderRow={(course, index) => (
+        <CourseCard course={course} number={index + 1} scale={term.scale} />
       )}
-    </>
-  );
-}
-
-function TermEditor({term}: {term: GpaTerm}): ReactElement {
-  const {t} = useWording();
-  const navigation = useNavigation();
-  const dispatch = useTrackerDispatch();
-  const {id} = term;
-  return (
-    <>
+      afterRows={
+        <>
+          {courses.length < COURSE_LIMIT ? (
+            <Button
+              kind="secondary"
+              testID="add-course"
+              icon="plus"
+              label={t('gpa.addCourse')}
+              onPress={() => dispatch(addCourse(id))}
+            />
+          ) : (
+            <Banner
+              accent="prepare"
+              icon="alert"
+              text={t('gpa.courseLimit', {limit: COURSE_LIMIT})}
+            />
+          )}
+          <ConfirmButton
+            testID="delete-term"
+            confirmTestID="confirm-delete-term"
+            label={t('gpa.deleteTerm')}
+            question={t('gpa.deleteTermTitle')}
+            consequence={t('gpa.deleteTermText')}
+            onConfirm={() => {
+              navigation.goBack();
+              dispatch(tableEdits.termDeleted(id));
+            }}
+          />
+        </>
+      }
+      footer={<RunningGpa {...termResult(courses, term.scale)} />}>
       <Card>
         <LimitedTextField
           testID="term-name"
@@ -80,34 +94,6 @@ function TermEditor({term}: {term: GpaTerm}): ReactElement {
           onChange={scale => dispatch(tableEdits.termEdited({id, scale}))}
         />
       </Card>
-      <CourseList term={term} />
-      <ConfirmButton
-        testID="delete-term"
-        confirmTestID="confirm-delete-term"
-        label={t('gpa.deleteTerm')}
-        question={t('gpa.deleteTermTitle')}
-        consequence={t('gpa.deleteTermText')}
-        onConfirm={() => {
-          navigation.goBack();
-          dispatch(tableEdits.termDeleted(id));
-        }}
-      />
-    </>
-  );
-}
-
-export function TermScene({route}: SceneProps<'GpaTerm'>): ReactElement {
-  const {t} = useWording();
-  const term = useTracker(state =>
-    state.tables.gpaTerms.find(({id}) => id === route.params.id),
-  );
-  return (
-    <Page
-      title={t('gpa.calculator')}
-      footer={term && <RunningGpa term={term} />}>
-      <WhenLoaded group="gpa">
-        {term ? <TermEditor key={term.id} term={term} /> : <NotFound />}
-      </WhenLoaded>
-    </Page>
+    </ListPage>
   );
 }

@@ -1,20 +1,20 @@
 import {ReactElement} from 'react';
 import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
-import {MarkdownText} from './markdownText';
 import {useWording} from '../../components/wording';
 import {SceneProps} from '../../navigation/routes';
 import {bundledGuides} from '../../repositories/content';
 import {NotFound} from '../shell/notFound';
 import {Page} from '../shell/page';
+import {MarkdownText} from './markdownText';
 
 export function GuideScene({route}: SceneProps<'Guide'>): ReactElement {
-  const {t, pick} = useWording();
+  const {pick} = useWording();
   const guide = bundledGuides().find(({id}) => id === route.params.id);
   return (
-    <Page title={guide ? pick(guide.title) : t('guides.title')}>
+    <Page>
       {guide ? (
-        <Card testID="guide-body">
+        <Card testID="guide-body" title={pick(guide.title)}>
           <MarkdownText source={pick(guide.body)} />
         </Card>
       ) : (

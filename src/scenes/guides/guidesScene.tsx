@@ -1,9 +1,7 @@
 import {Fragment, ReactElement} from 'react';
 import {RowsCard, SectionHeading} from '../../components/card';
 import {IconName} from '../../components/icon';
-import {warmUpMarkdown} from './markdownText';
 import {MenuRow} from '../../components/menuRow';
-import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
 import {Guide, GUIDE_CATEGORIES} from '../../models/guide';
 import {SceneProps} from '../../navigation/routes';
@@ -18,9 +16,8 @@ const CATEGORY_ICONS: Record<Guide['category'], IconName> = {
 
 export function GuidesScene({navigation}: SceneProps<'Guides'>): ReactElement {
   const {t, pick} = useWording();
-  useWarmUp(() => warmUpMarkdown());
   return (
-    <Page title={t('guides.title')}>
+    <Page>
       {GUIDE_CATEGORIES.map(category => (
         <Fragment key={category}>
           <SectionHeading

@@ -1,24 +1,18 @@
 import MarkdownIt from 'markdown-it';
 import cjkFriendly from 'markdown-it-cjk-friendly';
-import {ReactElement, useMemo} from 'react';
+import {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Markdown, {RenderRules} from 'react-native-markdown-display';
+import {useWording} from '../../components/wording';
 import {textStyle} from '../../styles/textStyles';
 import {useTheme} from '../../styles/theme';
 import {typeface} from '../../styles/typeface';
-import {TopRowsFirst} from '../../components/afterFirstPaint';
-import {useWording} from '../../components/wording';
 
 // Only what guides use, so no link or image can reach the network. Without the
 // plugin, bold text that ends in CJK punctuation keeps its asterisks.
 const parser = MarkdownIt('zero')
   .enable(['heading', 'list', 'emphasis'])
   .use(cjkFriendly);
-
-export const warmUpMarkdown = (): unknown => [
-  Markdown,
-  parser.parse('## A\n\n- **B**', {}),
-];
 
 const HEADING_RULE: RenderRules = {
   heading2: (node, children) => (
@@ -36,32 +30,19 @@ const HEADING_RULE: RenderRules = {
 export function MarkdownText({source}: {source: string}): ReactElement {
   const {palette} = useTheme();
   const {language} = useWording();
-  const style = useMemo(
-    () => ({
-      body: {...textStyle('body', language, palette.ink.text)},
-      heading2: {...textStyle('heading', language, palette.ink.text)},
-      strong: {fontWeight: undefined, ...typeface(language, true)},
-      paragraph: {marginTop: 0, marginBottom: 8},
-      list_item: {marginBottom: 8},
-      bullet_list_icon: {marginLeft: 0},
-      ordered_list_icon: {marginLeft: 0},
-    }),
-    [language, palette],
-  );
+  const style = {
+    body: {...textStyle('body', language, palette.ink.text)},
+    heading2: {...textStyle('heading', language, palette.ink.text)},
+    strong: {fontWeight: undefined, ...typeface(language, true)},
+    paragraph: {marginTop: 0, marginBottom: 8},
+    list_item: {marginBottom: 8},
+    bullet_list_icon: {marginLeft: 0},
+    ordered_list_icon: {marginLeft: 0},
+  };
   return (
-    <View>
-      <TopRowsFirst count={1}>
-        {source.split(/^(?=## )/m).map(section => (
-          <Markdown
-            key={section}
-            markdownit={parser}
-            rules={HEADING_RULE}
-            style={style}>
-            {section}
-          </Markdown>
-        ))}
-      </TopRowsFirst>
-    </View>
+    <Markdown markdownit={parser} rules={HEADING_RULE} style={style}>
+      {source}
+    </Markdown>
   );
 }
 

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, ReactElement} from 'react';
+import {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
@@ -7,7 +7,6 @@ import {CallButton} from '../../components/callButton';
 import {RowsCard} from '../../components/card';
 import {WeekendWarning} from '../../components/dueLine';
 import {MenuRow} from '../../components/menuRow';
-import {Ring} from './ring';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {IMMIGRATION_LINE} from '../../models/contact';
@@ -17,6 +16,7 @@ import {Countdown, stayStatus} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
 import {Accent} from '../../styles/palette';
 import {useTheme} from '../../styles/theme';
+import {Ring} from './ring';
 import {STATUS_LOOKS, StatusChip} from './statusChip';
 import {Timeline} from './timeline';
 
@@ -56,11 +56,7 @@ function DaysRing({
   );
 }
 
-export const ExpiryCard = memo(function ExpiryCard({
-  countdown,
-}: {
-  countdown: Countdown;
-}): ReactElement {
+export function ExpiryCard({countdown}: {countdown: Countdown}): ReactElement {
   const {t, spell} = useWording();
   const {largeText} = useTheme();
   const stacked = useWindowDimensions().width < NARROWEST_ROW || largeText;
@@ -114,7 +110,7 @@ export const ExpiryCard = memo(function ExpiryCard({
       />
     </RowsCard>
   );
-});
+}
 
 const styles = StyleSheet.create({
   facts: {gap: 8},

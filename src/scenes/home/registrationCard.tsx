@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, ReactElement} from 'react';
+import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
@@ -20,7 +20,7 @@ interface Props {
   stayEndsFirst: CalendarDay | null;
 }
 
-export const RegistrationCard = memo(function RegistrationCard({
+export function RegistrationCard({
   countdown,
   stayEndsFirst,
 }: Props): ReactElement {
@@ -65,4 +65,4 @@ export const RegistrationCard = memo(function RegistrationCard({
       )}
     </RowsCard>
   );
-});
+}

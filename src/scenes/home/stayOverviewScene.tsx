@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button, IconButton} from '../../components/button';
+import {Button} from '../../components/button';
 import {Card, RowsCard} from '../../components/card';
 import {Icon} from '../../components/icon';
 import {MenuRow} from '../../components/menuRow';
 import {Txt} from '../../components/txt';
-import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
 import {useTracker} from '../../redux/hooks';
 import {
@@ -17,7 +16,6 @@ import {
 import {isPressing} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';
-import {warmUpForm} from '../stay_details/stayForm';
 import {ExpiryCard} from './expiryCard';
 import {NextReminder} from './nextReminder';
 import {RegistrationCard} from './registrationCard';
@@ -93,23 +91,11 @@ function Deadlines({onEdit}: {onEdit: () => void}): ReactElement {
 }
 
 export function StayOverviewScene(): ReactElement {
-  const {t} = useWording();
   const navigation = useNavigation();
   const hasDates = useTracker(selectHasDates);
-  useWarmUp(() => warmUpForm());
   const openStay = () => navigation.navigate('Stay');
   return (
-    <Page
-      aboveTabs
-      title={t('home.title')}
-      action={
-        <IconButton
-          testID="edit-dates"
-          icon="calendar-edit"
-          label={t('home.editDates')}
-          onPress={openStay}
-        />
-      }>
+    <Page>
       <Deadlines onEdit={openStay} />
       <ReminderBanner testID="reminder-banner" />
       {hasDates && <NextReminder />}

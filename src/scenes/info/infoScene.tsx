@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
-import {FlatList, VirtualizedList} from 'react-native';
 import {RowsCard, SectionHeading} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
-import {useWarmUp} from '../../components/warmUp';
 import {useWording} from '../../components/wording';
 import {Page} from '../shell/page';
 
 export function InfoScene(): ReactElement {
   const {t} = useWording();
   const {navigate} = useNavigation();
-  useWarmUp(() => [FlatList, VirtualizedList]);
   return (
-    <Page aboveTabs title={t('tabs.info')}>
+    <Page>
       <RowsCard>
         <MenuRow
           testID="open-contacts"

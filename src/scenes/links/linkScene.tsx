@@ -1,10 +1,8 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {ReactElement, useEffect, useState} from 'react';
+import {ReactElement, useEffect, useLayoutEffect, useState} from 'react';
 import {ActivityIndicator, Linking} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Button, IconButton} from '../../components/button';
-import {Frame, ScrollBody} from '../../components/frame';
-import {PageViewer} from './pageViewer';
 import {useWording} from '../../components/wording';
 import {isOffline} from '../../managers/connectivity';
 import {showToast} from '../../managers/toast';
@@ -14,9 +12,10 @@ import {bundledLinks} from '../../repositories/content';
 import {layout} from '../../styles/layout';
 import {NotFound} from '../shell/notFound';
 import {Page} from '../shell/page';
+import {PageViewer} from './pageViewer';
 
 function LinkedSite({link}: {link: Link}): ReactElement {
-  const {t, pick} = useWording();
+  const {t} = useWording();
   const navigation = useNavigation();
   const focused = useIsFocused();
   const [stage, setStage] = useState<'checking' | 'showing' | 'failed'>(
@@ -31,37 +30,43 @@ function LinkedSite({link}: {link: Link}): ReactElement {
     }
   }, [stage]);
 
-  const openOutside = () =>
-    Linking.openURL(link.url).catch(() =>
-      showToast('error', t('links.noBrowser')),
-    );
-  return (
-    <Frame
-      title={pick(link.title)}
-      onBack={() => navigation.goBack()}
-      action={
+  useLayoutEffect(() => {
+    const openOutside = () =>
+      Linking.openURL(link.url).catch(() =>
+        showToast('error', t('links.noBrowser')),
+      );
+    navigation.setOptions({
+      title: link.url.split('/')[2]?.replace(/^www\./, ''),
+      headerRight: () => (
         <IconButton
           testID="open-in-browser"
           icon="open-in-new"
           label={t('links.openInBrowser')}
           onPress={openOutside}
         />
-      }>
-      {stage === 'checking' && (
+      ),
+    });
+  }, [navigation, link, t]);
+
+  switch (stage) {
+    case 'checking':
+      return (
         <ActivityIndicator
           aria-label={t('common.loading')}
           style={layout.fill}
         />
-      )}
-      {stage === 'showing' && (
+      );
+    case 'showing':
+      return (
         <PageViewer
           url={link.url}
           active={focused}
           onFailure={() => setStage('failed')}
         />
-      )}
-      {stage === 'failed' && (
-        <ScrollBody>
+      );
+    case 'failed':
+      return (
+        <Page>
           <Banner
             testID="no-connection"
             accent="prepare"
@@ -74,19 +79,17 @@ function LinkedSite({link}: {link: Link}): ReactElement {
             label={t('common.retry')}
             onPress={() => setStage('checking')}
           />
-        </ScrollBody>
-      )}
-    </Frame>
-  );
+        </Page>
+      );
+  }
 }
 
 export function LinkScene({route}: SceneProps<'Link'>): ReactElement {
-  const {t} = useWording();
   const link = bundledLinks().find(({id}) => id === route.params.id);
   return link ? (
     <LinkedSite key={link.id} link={link} />
   ) : (
-    <Page title={t('links.title')}>
+    <Page>
       <NotFound />
     </Page>
   );

@@ -1,11 +1,12 @@
 import {ReactElement, useRef, useState} from 'react';
 import {WebView} from 'react-native-webview';
+import {useHardwareBack} from '../../components/hardwareBack';
+import {useWording} from '../../components/wording';
 import {showToast} from '../../managers/toast';
 import {layout} from '../../styles/layout';
-import {useHardwareBack} from '../../components/hardwareBack';
+import {Frame} from '../shell/page';
 import {PAGE_SCRIPT, UPLOAD_REFUSED} from './pageScript';
 import {PageViewerProps} from './pageViewerProps';
-import {useWording} from '../../components/wording';
 
 const staysInViewer = (url: string): boolean =>
   /^(https:\/\/|about:)/i.test(url);
@@ -37,41 +38,43 @@ export function PageViewer({
   }
 
   return (
-    <WebView
-      ref={view}
-      testID="page-viewer"
-      source={{uri: url}}
-      style={layout.fill}
-      incognito
-      // Android keeps localStorage even in incognito, where nothing could clear it.
-      domStorageEnabled={false}
-      injectedJavaScriptBeforeContentLoaded={PAGE_SCRIPT}
-      injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
-      onMessage={({nativeEvent}) => {
-        if (nativeEvent.data === UPLOAD_REFUSED) {
-          refuse();
+    <Frame>
+      <WebView
+        ref={view}
+        testID="page-viewer"
+        source={{uri: url}}
+        style={layout.fill}
+        incognito
+        // Android keeps localStorage even in incognito, where nothing could clear it.
+        domStorageEnabled={false}
+        injectedJavaScriptBeforeContentLoaded={PAGE_SCRIPT}
+        injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
+        onMessage={({nativeEvent}) => {
+          if (nativeEvent.data === UPLOAD_REFUSED) {
+            refuse();
+          }
+        }}
+        onFileDownload={refuse}
+        // Any URL outside this list would go straight to another app, unasked.
+        originWhitelist={['*']}
+        onShouldStartLoadWithRequest={request =>
+          permits(request.url, request.isTopFrame)
         }
-      }}
-      onFileDownload={refuse}
-      // Any URL outside this list would go straight to another app, unasked.
-      originWhitelist={['*']}
-      onShouldStartLoadWithRequest={request =>
-        permits(request.url, request.isTopFrame)
-      }
-      onOpenWindow={({nativeEvent: {targetUrl}}) => {
-        if (permits(targetUrl, true) && !targetUrl.startsWith('about:')) {
-          view.current?.injectJavaScript(
-            `location.assign(${JSON.stringify(targetUrl)}); true;`,
-          );
-        }
-      }}
-      onNavigationStateChange={state => setHasHistory(state.canGoBack)}
-      allowsBackForwardNavigationGestures
-      startInLoadingState
-      onError={onFailure}
-      onHttpError={onFailure}
-      onRenderProcessGone={onFailure}
-      onContentProcessDidTerminate={onFailure}
-    />
+        onOpenWindow={({nativeEvent: {targetUrl}}) => {
+          if (permits(targetUrl, true) && !targetUrl.startsWith('about:')) {
+            view.current?.injectJavaScript(
+              `location.assign(${JSON.stringify(targetUrl)}); true;`,
+            );
+          }
+        }}
+        onNavigationStateChange={state => setHasHistory(state.canGoBack)}
+        allowsBackForwardNavigationGestures
+        startInLoadingState
+        onError={onFailure}
+        onHttpError={onFailure}
+        onRenderProcessGone={onFailure}
+        onContentProcessDidTerminate={onFailure}
+      />
+    </Frame>
   );
 }

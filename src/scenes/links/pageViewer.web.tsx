@@ -1,9 +1,9 @@
 import {ReactElement, useEffect} from 'react';
 import {Linking} from 'react-native';
 import {Banner} from '../../components/banner';
-import {ScrollBody} from '../../components/frame';
-import {PageViewerProps} from './pageViewerProps';
 import {useWording} from '../../components/wording';
+import {Page} from '../shell/page';
+import {PageViewerProps} from './pageViewerProps';
 
 /** Most sites refuse to be framed, so the page gets a tab of its own. */
 export function PageViewer({url}: PageViewerProps): ReactElement {
@@ -12,8 +12,8 @@ export function PageViewer({url}: PageViewerProps): ReactElement {
     void Linking.openURL(url);
   }, [url]);
   return (
-    <ScrollBody>
+    <Page>
       <Banner accent="blue" icon="open-in-new" text={t('links.openedInTab')} />
-    </ScrollBody>
+    </Page>
   );
 }

@@ -1,5 +1,5 @@
 import {TFunction} from 'i18next';
-import {memo, ReactElement} from 'react';
+import {ReactElement} from 'react';
 import {Tinted} from '../../components/banner';
 import {CallButton} from '../../components/callButton';
 import {Card} from '../../components/card';
@@ -24,7 +24,7 @@ const question = ({program, period, reason}: Props, t: TFunction): string =>
     t(`work.ask.hours.${period}`),
   ].join(' ');
 
-export const AskSchool = memo(function AskSchool(props: Props): ReactElement {
+export function AskSchool(props: Props): ReactElement {
   const {t, language} = useWording();
   const korean = question(props, translatorFor('ko'));
   return (
@@ -44,4 +44,4 @@ export const AskSchool = memo(function AskSchool(props: Props): ReactElement {
       <CallButton number={IMMIGRATION_LINE} />
     </Card>
   );
-});
+}

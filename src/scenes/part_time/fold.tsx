@@ -1,9 +1,9 @@
 import {ReactElement, ReactNode, useCallback, useState} from 'react';
 import {View} from 'react-native';
-import {layout} from '../../styles/layout';
 import {RowsCard} from '../../components/card';
 import {IconName} from '../../components/icon';
 import {MenuRow} from '../../components/menuRow';
+import {layout} from '../../styles/layout';
 
 interface Props {
   title: string;

@@ -3,7 +3,6 @@ import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../components/banner';
 import {Choice, Choices} from '../../components/form/choices';
-import {Fold} from './fold';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {bundledWorkRules} from '../../repositories/content';
@@ -19,6 +18,7 @@ import {
   weekFor,
   Worker,
 } from '../../rules/workHours';
+import {Fold} from './fold';
 import {describeAllowance, describeLevel} from './workWording';
 
 const TOPIK_LEVELS = [1, 2, 3, 4, 5, 6];

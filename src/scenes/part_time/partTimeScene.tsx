@@ -1,47 +1,29 @@
-import {memo, ReactElement, useCallback, useMemo, useState} from 'react';
-import {AfterFirstPaint} from '../../components/afterFirstPaint';
-import {useWording} from '../../components/wording';
-import {StayDetails} from '../../models/profile';
-import {useLateIfHidden} from '../../navigation/lateIfHidden';
+import {ReactElement, useState} from 'react';
 import {useTracker} from '../../redux/hooks';
 import {selectStayDetails, selectToday} from '../../redux/selectors';
-import {useTheme} from '../../styles/theme';
 import {Page} from '../shell/page';
-import {WorkAnswer} from './workAnswer';
 import {FIRST_ANSWERS, WorkAnswers, workOutcome} from './calculatorState';
+import {WorkAnswer} from './workAnswer';
 import {WorkDetails} from './workDetails';
 import {WorkNotice} from './workNotice';
 import {WorkQuestions} from './workQuestions';
 
-const ANSWER_INDEX = 1;
-
-const Calculator = memo(function Calculator({
-  stay,
-}: {
-  stay: StayDetails;
-}): ReactElement {
-  const {t} = useWording();
-  const {largeText} = useTheme();
+export function PartTimeScene(): ReactElement {
   const [answers, setAnswers] = useState(FIRST_ANSWERS);
-  const change = useCallback(
-    (changes: Partial<WorkAnswers>) =>
-      setAnswers(current => ({...current, ...changes})),
-    [],
-  );
-  const today = useTracker(selectToday);
-  const outcome = useMemo(
-    () => workOutcome(answers, stay, today),
-    [answers, stay, today],
+  const change = (changes: Partial<WorkAnswers>) =>
+    setAnswers({...answers, ...changes});
+  const outcome = workOutcome(
+    answers,
+    useTracker(selectStayDetails),
+    useTracker(selectToday),
   );
   const {worker, week, bars} = outcome;
   return (
     <Page
-      aboveTabs
-      title={t('work.title')}
-      stickyIndex={largeText ? undefined : ANSWER_INDEX}
       footer={
         <WorkNotice
-          source={worker?.program === 'language' ? 'universities' : 'ministry'}
+          row={week?.[answers.period].row}
+          program={worker?.program ?? null}
         />
       }>
       <WorkQuestions
@@ -55,17 +37,12 @@ const Calculator = memo(function Calculator({
         period={answers.period}
         bars={bars}
       />
-      <AfterFirstPaint>
-        <WorkDetails
-          outcome={outcome}
-          evidence={answers.evidence}
-          onChange={change}
-        />
-      </AfterFirstPaint>
+
+      <WorkDetails
+        outcome={outcome}
+        evidence={answers.evidence}
+        onChange={change}
+      />
     </Page>
   );
-});
-
-export function PartTimeScene(): ReactElement {
-  return <Calculator stay={useLateIfHidden(useTracker(selectStayDetails))} />;
 }

@@ -1,9 +1,9 @@
 import {ReactElement} from 'react';
-import {Fold} from './fold';
 import {SwitchRow} from '../../components/form/switchRow';
 import {useWording} from '../../components/wording';
 import {bundledWorkRules} from '../../repositories/content';
 import {relevantSituations, Situation, Worker} from '../../rules/workHours';
+import {Fold} from './fold';
 
 interface Props {
   worker: Worker;

@@ -1,14 +1,14 @@
-import {memo, ReactElement, ReactNode, useDeferredValue} from 'react';
+import {ReactElement, ReactNode} from 'react';
 import {Bullets} from '../../components/bullets';
 import {Card} from '../../components/card';
 import {useWording} from '../../components/wording';
 import {LevelEvidence} from '../../rules/koreanLevel';
 import {AskSchool} from './askSchool';
+import {WorkAnswers, WorkOutcome} from './calculatorState';
 import {LevelHelper} from './levelHelper';
 import {OfferCheck} from './offerCheck';
 import {SituationFold} from './situationFold';
 import {WeekCard} from './weekPicture';
-import {WorkAnswers, WorkOutcome} from './calculatorState';
 import {describeCondition} from './workWording';
 
 interface Props {
@@ -17,11 +17,7 @@ interface Props {
   onChange: (changes: Partial<WorkAnswers>) => void;
 }
 
-const QuestionForSchool = memo(function QuestionForSchool({
-  worker,
-  week,
-  period,
-}: WorkOutcome): ReactNode {
+function QuestionForSchool({worker, week, period}: WorkOutcome): ReactNode {
   const allowance = week?.[period];
   return (
     worker &&
@@ -33,9 +29,9 @@ const QuestionForSchool = memo(function QuestionForSchool({
       />
     )
   );
-});
+}
 
-const Consequences = memo(function Consequences({
+function Consequences({
   worker,
   week,
   period,
@@ -60,16 +56,16 @@ const Consequences = memo(function Consequences({
       </Card>
     </>
   );
-});
+}
 
-/** Everything under the headline. What can be tapped answers at once; the rest follows a moment later. */
+/** Everything under the headline. */
 export function WorkDetails({
   outcome,
   evidence,
   onChange,
 }: Props): ReactElement | null {
   const {finding, worker} = outcome;
-  const settled = useDeferredValue(outcome);
+
   return (
     worker && (
       <>
@@ -79,12 +75,12 @@ export function WorkDetails({
           finding={finding}
           onChange={chosen => onChange({evidence: chosen, level: 'unsure'})}
         />
-        <QuestionForSchool {...settled} />
+        <QuestionForSchool {...outcome} />
         <SituationFold
           worker={worker}
           onChange={situation => onChange({situation})}
         />
-        <Consequences {...settled} />
+        <Consequences {...outcome} />
       </>
     )
   );

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, ReactElement} from 'react';
+import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../../components/icon';
 import {Tappable} from '../../components/tappable';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {SourceId} from '../../models/workRule';
+import {Program} from '../../models/profile';
+import {WorkRule} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
 import {layout} from '../../styles/layout';
 import {SIZE} from '../../styles/sizes';
@@ -14,15 +15,23 @@ import {themedSheet} from '../../styles/theme';
 // It never scrolls away, so at full enlargement it would leave no room for the answer.
 const LARGEST_TEXT = 1.3;
 
-export const WorkNotice = memo(function WorkNotice({
-  source,
+export function WorkNotice({
+  row,
+  program,
 }: {
-  source: SourceId;
+  row: WorkRule | undefined;
+  program: Program | null;
 }): ReactElement {
   const styles = useStyles();
   const {t, pick, spell} = useWording();
   const navigation = useNavigation();
-  const {referenceDate, sourceLines} = bundledWorkRules();
+  const {rows, referenceDate: tableDate, sourceLines} = bundledWorkRules();
+  // An answer without a row still names where its program's rows come from.
+  const {referenceDate, source} = row ??
+    rows.find(each => each.program === program) ?? {
+      referenceDate: tableDate,
+      source: 'ministry',
+    };
   return (
     <View testID="work-notice" style={styles.strip}>
       <Tappable
@@ -48,7 +57,7 @@ export const WorkNotice = memo(function WorkNotice({
       </Tappable>
     </View>
   );
-});
+}
 
 const useStyles = themedSheet(palette => ({
   strip: {

@@ -1,5 +1,5 @@
 import {TFunction} from 'i18next';
-import {memo, ReactElement, useCallback} from 'react';
+import {ReactElement, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RowsCard} from '../../components/card';
 import {Choices} from '../../components/form/choices';
@@ -32,7 +32,7 @@ function neededLevel(program: Program | null, t: TFunction): string {
     : t('work.level.dependsOnProgram');
 }
 
-const LevelChoices = memo(function LevelChoices({
+function LevelChoices({
   program,
   level,
   onChange,
@@ -59,9 +59,9 @@ const LevelChoices = memo(function LevelChoices({
       onChange={chosen => onChange({level: chosen, evidence: NO_EVIDENCE})}
     />
   );
-});
+}
 
-const PeriodChoices = memo(function PeriodChoices({
+function PeriodChoices({
   period,
   onChange,
 }: Pick<Props, 'period' | 'onChange'>): ReactElement {
@@ -78,7 +78,7 @@ const PeriodChoices = memo(function PeriodChoices({
       onChange={chosen => onChange({period: chosen})}
     />
   );
-});
+}
 
 export function WorkQuestions({
   program,

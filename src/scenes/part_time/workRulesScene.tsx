@@ -1,7 +1,6 @@
 import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../components/banner';
-import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Bullets} from '../../components/bullets';
 import {Card, RowsCard} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
@@ -113,7 +112,7 @@ export function WorkRulesScene({
   const wording = useWording();
   const {t, spell} = wording;
   return (
-    <Page title={t('work.rules.title')}>
+    <Page>
       <Banner
         accent="prepare"
         icon="alert"
@@ -131,13 +130,12 @@ export function WorkRulesScene({
       <Txt variant="row">
         {t('work.rules.table', {date: spell(bundledWorkRules().referenceDate)})}
       </Txt>
-      <AfterFirstPaint>
-        {PROGRAMS.map(program => (
-          <ProgramTable key={program} program={program} />
-        ))}
-        <RulesInWords />
-        <Disclaimer />
-      </AfterFirstPaint>
+
+      {PROGRAMS.map(program => (
+        <ProgramTable key={program} program={program} />
+      ))}
+      <RulesInWords />
+      <Disclaimer />
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import {TFunction} from 'i18next';
 import {Wording} from '../../components/wording';
+import {i18n} from '../../managers/translator';
 import {ConditionId, Period, RequiredLevel} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
 import {WorkBan} from '../../rules/workBans';
 import {Allowance, isSharedTotal} from '../../rules/workHours';
-import {i18n} from '../../managers/translator';
 
 export function describeAllowance(allowance: Allowance, t: TFunction): string {
   return allowance.kind === 'hours'

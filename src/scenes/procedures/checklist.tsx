@@ -1,6 +1,5 @@
-import {memo, ReactElement, useState} from 'react';
+import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {TopRowsFirst} from '../../components/afterFirstPaint';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
@@ -36,12 +35,12 @@ function PhaseCard({phase}: {phase: Phase}): ReactElement {
   );
 }
 
-export const Checklist = memo(function Checklist(): ReactElement {
+export function Checklist(): ReactElement {
   return (
-    <TopRowsFirst count={1}>
+    <>
       {PHASES.map(phase => (
         <PhaseCard key={phase} phase={phase} />
       ))}
-    </TopRowsFirst>
+    </>
   );
-});
+}

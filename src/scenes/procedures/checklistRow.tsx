@@ -1,10 +1,10 @@
-import {memo, ReactElement, useState} from 'react';
+import {ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/button';
 import {DueLine} from '../../components/dueLine';
+import {LimitedTextField} from '../../components/form/textField';
 import {Icon} from '../../components/icon';
 import {Tappable} from '../../components/tappable';
-import {LimitedTextField} from '../../components/form/textField';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {ChecklistItem, NOTE_LIMIT} from '../../models/checklist';
@@ -20,11 +20,7 @@ import {layout} from '../../styles/layout';
 import {MoveInDate} from './moveInDate';
 import {NewExpiryOffer} from './newExpiryOffer';
 
-export const ChecklistRow = memo(function ChecklistRow({
-  item,
-}: {
-  item: ChecklistItem;
-}): ReactElement {
+export function ChecklistRow({item}: {item: ChecklistItem}): ReactElement {
   const {t, pick} = useWording();
   const dispatch = useTrackerDispatch();
   const checked = useTracker(state => selectItemChecked(state, item));
@@ -108,7 +104,7 @@ export const ChecklistRow = memo(function ChecklistRow({
       {offering && <NewExpiryOffer onClose={() => setOffering(false)} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},

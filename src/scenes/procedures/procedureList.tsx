@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, ReactElement} from 'react';
-import {useAfterFirstPaint} from '../../components/afterFirstPaint';
+import {ReactElement} from 'react';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
@@ -10,11 +9,7 @@ import {selectProcedureDone} from '../../redux/selectors';
 import {bundledProcedures} from '../../repositories/content';
 import {ProcedureStatus} from './procedureStatus';
 
-const ProcedureRow = memo(function ProcedureRow({
-  procedure,
-}: {
-  procedure: Procedure;
-}): ReactElement {
+function ProcedureRow({procedure}: {procedure: Procedure}): ReactElement {
   const {pick} = useWording();
   const navigation = useNavigation();
   const done = useTracker(state => selectProcedureDone(state, procedure.id));
@@ -28,13 +23,12 @@ const ProcedureRow = memo(function ProcedureRow({
       <ProcedureStatus procedure={procedure} done={done} />
     </MenuRow>
   );
-});
+}
 
 export function ProcedureList(): ReactElement {
-  const ids = useAfterFirstPaint() ? PROCEDURE_IDS : PROCEDURE_IDS.slice(0, 3);
   return (
     <RowsCard>
-      {ids.map(id => (
+      {PROCEDURE_IDS.map(id => (
         <ProcedureRow key={id} procedure={bundledProcedures()[id]} />
       ))}
     </RowsCard>

@@ -1,12 +1,11 @@
 import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
+import {ActionBar} from '../../components/actionBar';
 import {Banner} from '../../components/banner';
-import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Bullets, KoreanName} from '../../components/bullets';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
-import {ActionBar} from '../../components/frame';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {ProcedureId} from '../../models/procedure';
@@ -41,7 +40,7 @@ function DoneButton({id}: {id: ProcedureId}): ReactElement {
   );
 }
 
-function Standing({id}: {id: ProcedureId}): ReactElement {
+function OwnStatus({id}: {id: ProcedureId}): ReactElement {
   const done = useTracker(state => selectProcedureDone(state, id));
   return <ProcedureStatus procedure={bundledProcedures()[id]} done={done} />;
 }
@@ -51,50 +50,45 @@ export function ProcedureScene({route}: SceneProps<'Procedure'>): ReactElement {
   const {id} = route.params;
   const procedure = bundledProcedures()[id];
   return (
-    <Page
-      key={id}
-      testID="procedure-detail"
-      title={pick(procedure.title)}
-      footer={<DoneButton id={id} />}>
-      <Card>
+    <Page key={id} testID="procedure-detail" footer={<DoneButton id={id} />}>
+      <Card title={pick(procedure.title)}>
         <View style={layout.tightStack}>
           <KoreanName name={procedure.title.ko} />
           <Txt>{pick(procedure.summary)}</Txt>
-          <Standing id={id} />
+          <OwnStatus id={id} />
         </View>
       </Card>
       {procedure.warning && (
         <Banner accent="prepare" icon="alert" text={pick(procedure.warning)} />
       )}
-      <AfterFirstPaint>
-        <Card title={t('procedures.documents')} icon="file-document-outline">
-          <Bullets
-            items={pick(procedure.documents)}
-            koreanNames={procedure.documents.ko}
-          />
-        </Card>
-        <Card
-          title={t('procedures.office')}
-          icon="office-building-marker-outline">
-          <View>
-            <Txt>{pick(procedure.office)}</Txt>
-            <KoreanName name={procedure.office.ko} />
-          </View>
-        </Card>
-        <Card title={t('procedures.fees')} icon="cash">
-          <Txt>{pick(procedure.fees)}</Txt>
-          <Txt variant="caption" ink="muted">
-            {t('procedures.feesAsOf', {date: spell(procedure.feesCheckedOn)})}
-          </Txt>
-        </Card>
-        <Card title={t('procedures.steps')} icon="format-list-numbered">
-          <Bullets numbered items={pick(procedure.steps)} />
-        </Card>
-        <Card title={t('procedures.notes')} icon="lightbulb-outline">
-          <Bullets items={pick(procedure.notes)} />
-        </Card>
-        <Disclaimer />
-      </AfterFirstPaint>
+
+      <Card title={t('procedures.documents')} icon="file-document-outline">
+        <Bullets
+          items={pick(procedure.documents)}
+          koreanNames={procedure.documents.ko}
+        />
+      </Card>
+      <Card
+        title={t('procedures.office')}
+        icon="office-building-marker-outline">
+        <View>
+          <Txt>{pick(procedure.office)}</Txt>
+          <KoreanName name={procedure.office.ko} />
+        </View>
+      </Card>
+      <Card title={t('procedures.fees')} icon="cash">
+        <Txt>{pick(procedure.fees)}</Txt>
+        <Txt variant="caption" ink="muted">
+          {t('procedures.feesAsOf', {date: spell(procedure.feesCheckedOn)})}
+        </Txt>
+      </Card>
+      <Card title={t('procedures.steps')} icon="format-list-numbered">
+        <Bullets numbered items={pick(procedure.steps)} />
+      </Card>
+      <Card title={t('procedures.notes')} icon="lightbulb-outline">
+        <Bullets items={pick(procedure.notes)} />
+      </Card>
+      <Disclaimer />
     </Page>
   );
 }

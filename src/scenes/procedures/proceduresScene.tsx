@@ -14,7 +14,7 @@ export function ProceduresScene(): ReactElement {
   // Once opened it stays mounted, so a note that is too long to save is not lost.
   const [checklistOpened, setChecklistOpened] = useState(false);
   return (
-    <Page aboveTabs title={t('tabs.procedures')}>
+    <Page>
       <Choices
         look="tabs"
         label={t('tabs.procedures')}

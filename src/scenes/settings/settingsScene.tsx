@@ -1,14 +1,13 @@
-import {memo, ReactElement, useDeferredValue, useState} from 'react';
+import {ReactElement, useState} from 'react';
 import {Linking, Platform} from 'react-native';
 import {expo} from '../../../app.json';
-import {AfterFirstPaint} from '../../components/afterFirstPaint';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
 import {PickerField} from '../../components/form/pickerField';
 import {SwitchRow} from '../../components/form/switchRow';
 import {Txt} from '../../components/txt';
-import {useWording, WordingProvider} from '../../components/wording';
+import {useWording} from '../../components/wording';
 import {REMINDER_TYPES, ReminderType} from '../../models/reminder';
 import {editProfile} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
@@ -69,10 +68,13 @@ function ReminderTime(): ReactElement {
   );
 }
 
-const OtherSettings = memo(function OtherSettings(): ReactElement {
+export function SettingsScene(): ReactElement {
   const {t} = useWording();
   return (
-    <>
+    <Page>
+      <Card>
+        <LanguageChoices />
+      </Card>
       <Card title={t('reminders.title')} icon="bell-outline">
         <ReminderBanner testID="settings-reminder-banner" />
         {REMINDER_TYPES.map(type => (
@@ -99,23 +101,6 @@ const OtherSettings = memo(function OtherSettings(): ReactElement {
           {t('settings.credits')}
         </Txt>
       </Card>
-    </>
-  );
-});
-
-export function SettingsScene(): ReactElement {
-  const {t, language} = useWording();
-  return (
-    <Page title={t('settings.title')}>
-      <Card>
-        <LanguageChoices />
-      </Card>
-      <AfterFirstPaint>
-        {/* The title and the choice show a new language first. */}
-        <WordingProvider language={useDeferredValue(language)}>
-          <OtherSettings />
-        </WordingProvider>
-      </AfterFirstPaint>
     </Page>
   );
 }

@@ -1,8 +1,10 @@
-import {ReactElement, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider, useFormikContext} from 'formik';
+import {ReactElement, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../components/button';
+import {ActionBar} from '../../components/actionBar';
+import {BackButton, Button} from '../../components/button';
 import {Card} from '../../components/card';
-import {ActionBar, Frame, ScrollBody} from '../../components/frame';
 import {useHardwareBack} from '../../components/hardwareBack';
 import {Icon, IconName} from '../../components/icon';
 import {Txt} from '../../components/txt';
@@ -12,7 +14,7 @@ import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {askForReminders} from '../../redux/reminderTasks';
 import {layout} from '../../styles/layout';
 import {LanguageChoices} from '../settings/languageChoices';
-import {StorageNotices} from '../shell/storageNotices';
+import {Page} from '../shell/page';
 import {
   RefusalNote,
   StayFields,
@@ -52,6 +54,26 @@ function SetupSteps(): ReactElement {
   const finish = () => dispatch(editProfile({onboarded: true}));
   const back = step === STEP.language ? undefined : () => setStep(step - 1);
   useHardwareBack(back);
+  const navigation = useNavigation();
+  const form = useFormikContext();
+  useLayoutEffect(() =>
+    navigation.setOptions({
+      title: t('setup.step', {step, total: STEP.reminders}),
+      headerLeft: back && (() => <BackButton onPress={back} />),
+      // Skipping passes through the form, so dates that were typed are kept.
+      headerRight: () => (
+        <FormikProvider value={form}>
+          <SubmitButton
+            onlyIfEdited
+            kind="plain"
+            testID="setup-skip"
+            label={t('setup.skip')}
+            onSaved={finish}
+          />
+        </FormikProvider>
+      ),
+    }),
+  );
 
   const mainButton = {
     [STEP.language]: {
@@ -67,20 +89,9 @@ function SetupSteps(): ReactElement {
   }[step];
 
   return (
-    <Frame
+    <Page
+      key={step}
       testID="setup"
-      title={t('setup.step', {step, total: STEP.reminders})}
-      onBack={back}
-      action={
-        // Skipping passes through the form, so dates that were typed are kept.
-        <SubmitButton
-          onlyIfEdited
-          kind="plain"
-          testID="setup-skip"
-          label={t('setup.skip')}
-          onSaved={finish}
-        />
-      }
       footer={
         <ActionBar>
           <RefusalNote />
@@ -95,44 +106,39 @@ function SetupSteps(): ReactElement {
           )}
         </ActionBar>
       }>
-      <ScrollBody key={step}>
-        <StorageNotices />
-        {step === STEP.language && (
-          <Card>
-            <Introduction
-              icon="calendar-clock"
-              title={t('appName')}
-              text={t('setup.welcome')}
-            />
-            <LanguageChoices />
-            <Txt variant="caption" ink="muted" centered>
-              {t('common.privacy')}
-            </Txt>
-          </Card>
-        )}
-        {step === STEP.dates && (
-          <>
-            <Txt>{t('setup.datesIntro')}</Txt>
-            <StayFields />
-          </>
-        )}
-        {step === STEP.reminders && (
-          <Card>
-            <Introduction
-              icon="bell-outline"
-              title={t(
-                inBrowser
-                  ? 'reminders.unsupportedTitle'
-                  : 'reminders.offerTitle',
-              )}
-              text={t(
-                inBrowser ? 'reminders.unsupportedText' : 'reminders.offerText',
-              )}
-            />
-          </Card>
-        )}
-      </ScrollBody>
-    </Frame>
+      {step === STEP.language && (
+        <Card>
+          <Introduction
+            icon="calendar-clock"
+            title={t('appName')}
+            text={t('setup.welcome')}
+          />
+          <LanguageChoices />
+          <Txt variant="caption" ink="muted" centered>
+            {t('common.privacy')}
+          </Txt>
+        </Card>
+      )}
+      {step === STEP.dates && (
+        <>
+          <Txt>{t('setup.datesIntro')}</Txt>
+          <StayFields />
+        </>
+      )}
+      {step === STEP.reminders && (
+        <Card>
+          <Introduction
+            icon="bell-outline"
+            title={t(
+              inBrowser ? 'reminders.unsupportedTitle' : 'reminders.offerTitle',
+            )}
+            text={t(
+              inBrowser ? 'reminders.unsupportedText' : 'reminders.offerText',
+            )}
+          />
+        </Card>
+      )}
+    </Page>
   );
 }
 

@@ -1,45 +1,22 @@
-import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
 import {FallbackProps} from 'react-error-boundary';
 import {Banner} from '../../components/banner';
+import {BarePage} from '../../components/barePage';
 import {Button} from '../../components/button';
-import {Frame, ScrollBody} from '../../components/frame';
 import {useWording} from '../../components/wording';
 
-export function CrashNotice({
-  onRetry,
-  onBack,
-}: {
-  onRetry: () => void;
-  onBack?: () => void;
-}): ReactElement {
+export function CrashNotice({resetErrorBoundary}: FallbackProps): ReactElement {
   const {t} = useWording();
   return (
-    <Frame title={t('appName')} onBack={onBack} testID="crash-notice">
-      <ScrollBody>
-        <Banner
-          accent="urgent"
-          icon="alert-circle"
-          title={t('crash.title')}
-          text={t('crash.text')}
-        />
-        <Button label={t('common.retry')} onPress={onRetry} />
-        {onBack && (
-          <Button kind="secondary" label={t('common.back')} onPress={onBack} />
-        )}
-      </ScrollBody>
-    </Frame>
-  );
-}
-
-export function CrashedScene({
-  resetErrorBoundary,
-}: FallbackProps): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <CrashNotice
-      onRetry={resetErrorBoundary}
-      onBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}
-    />
+    <BarePage>
+      <Banner
+        testID="crash-notice"
+        accent="urgent"
+        icon="alert-circle"
+        title={t('crash.title')}
+        text={t('crash.text')}
+      />
+      <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+    </BarePage>
   );
 }

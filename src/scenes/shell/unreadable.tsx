@@ -1,8 +1,8 @@
 import {ReactElement, ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Banner} from '../../components/banner';
+import {BarePage} from '../../components/barePage';
 import {Button} from '../../components/button';
-import {Frame, ScrollBody} from '../../components/frame';
 import {useWording} from '../../components/wording';
 import {TableGroup} from '../../models/tables';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
@@ -27,16 +27,11 @@ function UnreadableBanner(): ReactElement {
   );
 }
 
-export function UnreadableScene(): ReactElement {
-  const {t} = useWording();
-  return (
-    <Frame title={t('appName')}>
-      <ScrollBody>
-        <UnreadableBanner />
-      </ScrollBody>
-    </Frame>
-  );
-}
+export const UnreadableScene = (): ReactElement => (
+  <BarePage>
+    <UnreadableBanner />
+  </BarePage>
+);
 
 /** Nothing can be edited, and so written over, before its table has been read. */
 export function WhenLoaded({

@@ -1,4 +1,4 @@
-import {memo, ReactElement} from 'react';
+import {ReactElement} from 'react';
 import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
 import {Program, PROGRAMS} from '../../models/profile';
@@ -9,10 +9,7 @@ interface Props {
   testPrefix: string;
 }
 
-export const ProgramChoices = memo(function ProgramChoices({
-  testPrefix,
-  ...choice
-}: Props): ReactElement {
+export function ProgramChoices({testPrefix, ...choice}: Props): ReactElement {
   const {t} = useWording();
   return (
     <Choices
@@ -25,4 +22,4 @@ export const ProgramChoices = memo(function ProgramChoices({
       }))}
     />
   );
-});
+}

@@ -1,16 +1,8 @@
-import {
-  FormikProps,
-  FormikProvider,
-  setIn,
-  useFormik,
-  useFormikContext,
-} from 'formik';
-import {memo, ReactElement, ReactNode, useCallback} from 'react';
-import {AfterFirstPaint} from '../../components/afterFirstPaint';
+import {FormikProps, FormikProvider, useFormik, useFormikContext} from 'formik';
+import {ReactElement, ReactNode, useCallback} from 'react';
 import {Button, ButtonProps} from '../../components/button';
 import {Card} from '../../components/card';
 import {PickerField} from '../../components/form/pickerField';
-import {warmUpPicker} from '../../components/form/pickerInput';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {Program, StayDetails} from '../../models/profile';
@@ -22,13 +14,6 @@ import {ProgramChoices} from './programChoices';
 
 type Form = FormikProps<StayDetails>;
 
-export function warmUpForm(): void {
-  // Formik loads its helpers at their first call.
-  setIn({}, 'program', null);
-  warmUpPicker();
-}
-
-/** Only the parts that read the form are redrawn when it changes. */
 export function StayForm({children}: {children: ReactNode}): ReactElement {
   const dispatch = useTrackerDispatch();
   const today = useTracker(selectToday);
@@ -70,8 +55,7 @@ const DATE_TEST_IDS = {
 
 type DateName = keyof typeof DATE_TEST_IDS;
 
-// Formik redraws its form several times a change, so each field takes only what it shows.
-const StayDate = memo(function StayDate({
+function StayDate({
   name,
   value,
   problem,
@@ -95,7 +79,7 @@ const StayDate = memo(function StayDate({
       onChange={day => setValue(name, day)}
     />
   );
-});
+}
 
 export function StayFields({
   withRegistration,
@@ -125,16 +109,14 @@ export function StayFields({
     <Card>
       {dateField('entryDate')}
       {dateField('expiryDate')}
-      <AfterFirstPaint>
-        {(withRegistration ||
-          form.initialValues.registrationDoneDate !== null) &&
-          dateField('registrationDoneDate')}
-        <ProgramChoices
-          testPrefix="stay-program"
-          value={form.values.program}
-          onChange={setProgram}
-        />
-      </AfterFirstPaint>
+
+      {(withRegistration || form.initialValues.registrationDoneDate !== null) &&
+        dateField('registrationDoneDate')}
+      <ProgramChoices
+        testPrefix="stay-program"
+        value={form.values.program}
+        onChange={setProgram}
+      />
     </Card>
   );
 }

@@ -1,10 +1,8 @@
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {ReactElement, useCallback, useEffect, useState} from 'react';
-import {AfterFirstPaint} from '../../components/afterFirstPaint';
+import {ActionBar} from '../../components/actionBar';
 import {Button} from '../../components/button';
 import {ConfirmButton} from '../../components/confirmButton';
 import {Dialog} from '../../components/dialog';
-import {ActionBar} from '../../components/frame';
 import {useWording} from '../../components/wording';
 import {SceneProps} from '../../navigation/routes';
 import {clearAllData} from '../../redux/editTasks';
@@ -59,21 +57,15 @@ function SaveButton({onDone}: {onDone: () => void}): ReactElement {
 export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
-  const showHome = useCallback(() => {
-    const [tabs] = navigation.getState().routes;
-    // Naming a tab redraws both navigators twice, so it is named only when it must change.
-    if (tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'Home') === 'Home') {
-      navigation.popToTop();
-    } else {
-      navigation.popTo('Tabs', {screen: 'Home'});
-    }
-  }, [navigation]);
+  const showHome = useCallback(
+    () => navigation.popTo('Tabs', {screen: 'Home'}),
+    [navigation],
+  );
   return (
     <StayForm>
       {/* First, so that it has seen a save by the time the page leaves. */}
       <DiscardGuard />
       <Page
-        title={t('stay.title')}
         footer={
           <ActionBar>
             <RefusalNote />
@@ -81,16 +73,15 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
           </ActionBar>
         }>
         <StayFields withRegistration />
-        <AfterFirstPaint>
-          <ConfirmButton
-            testID="clear-data"
-            confirmTestID="confirm-clear"
-            label={t('stay.clear')}
-            question={t('stay.clearTitle')}
-            consequence={t('stay.clearText')}
-            onConfirm={() => dispatch(clearAllData())}
-          />
-        </AfterFirstPaint>
+
+        <ConfirmButton
+          testID="clear-data"
+          confirmTestID="confirm-clear"
+          label={t('stay.clear')}
+          question={t('stay.clearTitle')}
+          consequence={t('stay.clearText')}
+          onConfirm={() => dispatch(clearAllData())}
+        />
       </Page>
     </StayForm>
   );

@@ -5,6 +5,7 @@ const UNCOMPILED = [
   'expo',
   '@expo',
   'standard-navigation',
+  '@hyunbinseo',
   'immer',
   'react-redux',
   '@reduxjs',

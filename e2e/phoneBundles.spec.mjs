@@ -15,6 +15,7 @@ for (const platform of ['android', 'ios']) {
     const code = readBundle('build/phones-js', platform).toString();
     const phone = startBundle(code, {
       ...GRADES,
+      reminderSettings: [{type: 'followUps', enabled: false}],
       profile: {expiryDate, program: 'bachelor', onboarded: true},
     });
     await expect.poll(() => phone.read('stay-status')).toBe('Urgent');

@@ -1,10 +1,10 @@
 import {
-  addressReportDeadline,
-  countdownTo,
+  reportDeadline,
   extensionWindowStart,
   registrationDeadline,
   stayStatus,
 } from '../../src/rules/deadlines';
+import {daysBetween} from '../../src/utils/calendarDay';
 import {countDays, stepDays, stepMonths, TESTED_DAYS} from './wallCalendar';
 
 describe('for every day of 2024 to 2030', () => {
@@ -16,7 +16,7 @@ describe('for every day of 2024 to 2030', () => {
     ],
     [
       'an address report is due 15 days on',
-      addressReportDeadline,
+      reportDeadline,
       day => stepDays(day, 15),
     ],
     [
@@ -29,9 +29,9 @@ describe('for every day of 2024 to 2030', () => {
   });
 
   test('the countdown is in whole days, negative once past', () => {
-    expect(
-      TESTED_DAYS.map(today => countdownTo('2028-02-29', today).daysLeft),
-    ).toEqual(TESTED_DAYS.map(today => countDays(today, '2028-02-29')));
+    expect(TESTED_DAYS.map(today => daysBetween(today, '2028-02-29'))).toEqual(
+      TESTED_DAYS.map(today => countDays(today, '2028-02-29')),
+    );
   });
 
   test('the status turns on exactly the right days', () => {

@@ -1,6 +1,13 @@
 import * as fc from 'fast-check';
-import {blankProfile} from '../../src/models/profile';
-import {ALL_REMINDER_IDS, planReminders} from '../../src/rules/reminderPlan';
+import {wordReminder} from '../../src/managers/reminderWording';
+import {LANGUAGES} from '../../src/models/language';
+import {REMINDER_TYPES} from '../../src/models/reminder';
+import {NO_DATES} from '../../src/models/stay';
+import {dutiesOf} from '../../src/rules/duties';
+import {reminderChanges} from '../../src/rules/reminderChanges';
+import {planReminders} from '../../src/rules/reminderPlan';
+import {spellDay} from '../../src/rules/spelling';
+import {countedReminders, officeDaysUpTo} from './countedDuties';
 import {forAll} from './forAll';
 import {
   firstMomentShowing,
@@ -10,58 +17,184 @@ import {
   ZONES,
 } from './wallCalendar';
 
-const LONG_AGO = new Date('2020-01-01');
+const NEW_SWITCHES = ['otherDeadlines', 'followUps'];
 const DATES = {entryDate: '2027-03-01', expiryDate: '2028-02-29'};
 
-const factsOf = (profile, tables) => ({
-  profile: {...blankProfile('en'), ...profile},
-  reminderSettings: [],
-  procedureStates: [],
-  ...tables,
+const two = number => String(number).padStart(2, '0');
+
+const factsOf = given => ({
+  ...NO_DATES,
+  program: null,
+  ticks: [],
+  today: '2027-03-01',
+  zone: 'Asia/Seoul',
+  ...given,
 });
 
-const idsOf = (facts, now = LONG_AGO) =>
-  planReminders(facts, now, 'Asia/Seoul').toCome.map(({id}) => id);
-
-function countedPlan(
-  {entryDate, expiryDate, reminderHour, reminderMinute},
-  zone,
-) {
-  const due = stepDays(entryDate, 90);
-  return [
-    ['registration-7', stepDays(entryDate, 83), 'registration', due],
-    ['registration-1', stepDays(entryDate, 89), 'registration', due],
-    ['expiry-90', stepDays(expiryDate, -90), 'extension', expiryDate],
-    ['expiry-30', stepDays(expiryDate, -30), 'extension', expiryDate],
-    ['expiry-7', stepDays(expiryDate, -7), 'extension', expiryDate],
-    ['extensionOpen-0', stepMonths(expiryDate, -4), 'extension', expiryDate],
-  ]
-    .map(([id, day, procedureId, deadline]) => ({
-      id,
-      procedureId,
-      deadline,
-      fireAt: new Date(
-        firstMomentShowing(day, reminderHour, reminderMinute, zone),
-      ).toISOString(),
-    }))
-    .sort((a, b) => a.fireAt.localeCompare(b.fireAt));
-}
-
-test.each(ZONES)('the plan in %s matches a day-by-day count', zone => {
-  const day = fc.constantFrom(...TESTED_DAYS);
-  const inputs = {
-    entryDate: day,
-    expiryDate: day,
-    today: day,
-    reminderHour: fc.nat(23),
-    reminderMinute: fc.nat(59),
-  };
-  forAll(inputs, ({today, ...profile}) => {
-    const now = new Date(today);
-    expect(planReminders(factsOf(profile), now, zone).toCome).toMatchObject(
-      countedPlan(profile, zone).filter(({fireAt}) => new Date(fireAt) > now),
-    );
+const planOf = ({off = [], hour = 9, minute = 0, ...given}) =>
+  planReminders(factsOf(given), {
+    settings: off.map(type => ({type, enabled: false})),
+    time: `${two(hour)}:${two(minute)}`,
+    checkIns: given.checkIns ?? false,
   });
+
+const idsOf = given => planOf({off: NEW_SWITCHES, ...given}).map(({id}) => id);
+
+const around = (min, max) => fc.option(fc.integer({min, max}), {freq: 8});
+
+const anyStay = fc
+  .record({
+    today: fc.constantFrom(
+      ...TESTED_DAYS.filter(day => day >= '2027' && day < '2030'),
+    ),
+    zone: fc.constantFrom(...ZONES),
+    hour: fc.nat(23),
+    minute: fc.nat(59),
+    offsets: fc.record({
+      entryDate: around(-100, -20),
+      expiryDate: around(-5, 200),
+      moveInDate: around(-20, 10),
+      changeDate: around(-20, 10),
+      permitEndDate: around(-5, 60),
+      studiesEndDate: around(-9, 60),
+    }),
+    done: fc.subarray([
+      'registration',
+      'extension',
+      'address-report',
+      'changed-details',
+    ]),
+  })
+  .map(({offsets, done, ...rest}) => {
+    const dates = Object.fromEntries(
+      Object.entries(offsets).map(([field, days]) => [
+        field,
+        days === null ? null : stepDays(rest.today, days),
+      ]),
+    );
+    const stood = {
+      registration: dates.entryDate,
+      extension: dates.expiryDate,
+      'address-report': dates.moveInDate,
+      'changed-details': dates.changeDate,
+    };
+    const ticks = done.map(id => ({
+      procedureId: id,
+      done: true,
+      doneAt: `${rest.today}T03:00Z`,
+      forDate: stood[id],
+    }));
+    return {...rest, ...dates, ticks, done};
+  });
+
+const anySwitches = fc.subarray([...REMINDER_TYPES]);
+
+test('the plan matches a day-by-day count, in every zone and with any switches', () => {
+  forAll({stay: anyStay, off: anySwitches}, ({stay, off}) => {
+    const plan = planOf({...stay, off});
+    for (const {id, actBy} of dutiesOf(factsOf(stay))) {
+      expect(
+        plan
+          .filter(({duty}) => duty.id === id)
+          .map(({fireAt}) => Date.parse(fireAt)),
+      ).toEqual(
+        countedReminders(
+          {id, actBy, applied: stay.done.includes(id)},
+          {...stay, off},
+        ),
+      );
+    }
+  });
+});
+
+test('with the two new switches off, the plan is the six reminders on their days', () => {
+  forAll(
+    {stay: anyStay, length: fc.integer({min: 91, max: 400})},
+    ({stay: {today, zone, hour, minute}, length}) => {
+      const expiryDate = stepDays(today, length);
+      const plan = planOf({
+        entryDate: today,
+        expiryDate,
+        moveInDate: today,
+        today,
+        zone,
+        hour,
+        minute,
+        off: NEW_SWITCHES,
+        checkIns: true,
+      });
+      const at = day => firstMomentShowing(day, hour, minute, zone);
+      expect(
+        Object.fromEntries(
+          plan.map(({id, fireAt, duty}) => [
+            id,
+            [Date.parse(fireAt), duty.procedureId],
+          ]),
+        ),
+      ).toEqual({
+        'registration-7': [at(stepDays(today, 83)), 'registration'],
+        'registration-1': [at(stepDays(today, 89)), 'registration'],
+        'expiry-90': [at(stepDays(expiryDate, -90)), 'extension'],
+        'expiry-30': [at(stepDays(expiryDate, -30)), 'extension'],
+        'expiry-7': [at(stepDays(expiryDate, -7)), 'extension'],
+        'extensionOpen-0': [at(stepMonths(expiryDate, -4)), 'extension'],
+      });
+    },
+  );
+});
+
+// Nothing is filed by the end of studies, or once she has applied.
+test('with three office days to go, losing any one day’s reminders leaves another in time', () => {
+  forAll({stay: anyStay}, ({stay}) => {
+    const plan = planOf(stay);
+    for (const {id, actBy} of dutiesOf(factsOf(stay))) {
+      const [last, , thirdLast] = officeDaysUpTo(actBy, 3);
+      if (
+        thirdLast >= stay.today &&
+        id !== 'studies-end' &&
+        !stay.done.includes(id)
+      ) {
+        const inTime = plan.filter(
+          ({duty, day, fireAt}) =>
+            duty.id === id &&
+            day > stay.today &&
+            Date.parse(fireAt) <= firstMomentShowing(last, 9, 0, stay.zone),
+        );
+        expect(new Set(inTime.map(({day}) => day)).size).toBeGreaterThanOrEqual(
+          2,
+        );
+      }
+    }
+  });
+});
+
+test('none is for a duty that is done, no two share an id, and there are never 64', () => {
+  forAll({stay: anyStay}, ({stay}) => {
+    const plan = planOf({...stay, checkIns: true});
+    expect(
+      plan.filter(
+        ({duty}) => duty?.id !== 'extension' && stay.done.includes(duty?.id),
+      ),
+    ).toEqual([]);
+    expect(new Set(plan.map(({id}) => id)).size).toBe(plan.length);
+    expect(plan.length).toBeLessThan(64);
+  });
+});
+
+test('each names its date in the app’s language, and none says "today"', () => {
+  forAll(
+    {stay: anyStay, language: fc.constantFrom(...LANGUAGES)},
+    ({stay, language}) => {
+      for (const reminder of planOf(stay)) {
+        const {title, body} = wordReminder(reminder, language);
+        expect(title).toContain(spellDay(reminder.duty.actBy, language));
+        expect(body).not.toMatch(
+          /{{|step\.|notification\.|today|오늘|今天|今日|hôm nay/i,
+        );
+      }
+    },
+    100,
+  );
 });
 
 test.each([
@@ -82,55 +215,38 @@ test.each([
   ['skipped', 'America/Santiago', '2024-09-15', 0, '2024-09-08T04:30:00.000Z'],
 ])(
   'a time %s in %s fires once that day',
-  (_, zone, expiryDate, reminderHour, fireAt) => {
-    const facts = factsOf({expiryDate, reminderHour, reminderMinute: 30});
-    expect(planReminders(facts, LONG_AGO, zone).toCome.at(-1)).toMatchObject({
-      id: 'expiry-7',
-      fireAt,
-    });
+  (_, zone, expiryDate, hour, fireAt) => {
+    expect(
+      planOf({expiryDate, zone, hour, minute: 30, off: NEW_SWITCHES}).at(-1),
+    ).toMatchObject({id: 'expiry-7', fireAt});
   },
 );
 
-test('a reminder is planned only while it is later than now', () => {
+test('a reminder is set only while it is later than now', () => {
   const nineInSeoul = Date.parse('2028-02-22T00:00Z');
-  expect(idsOf(factsOf(DATES), new Date(nineInSeoul - 1))).toEqual([
-    'expiry-7',
+  const setAt = now =>
+    reminderChanges(
+      planOf({...DATES, off: NEW_SWITCHES}),
+      [],
+      now,
+      '2028-02-22',
+    ).schedule.map(({id}) => id);
+  expect([setAt(nineInSeoul - 1), setAt(nineInSeoul)]).toEqual([
+    ['expiry-7'],
+    [],
   ]);
-  expect(idsOf(factsOf(DATES), new Date(nineInSeoul))).toEqual([]);
 });
 
 test('each date gives only its own reminders', () => {
-  expect(idsOf(factsOf({}))).toEqual([]);
-  expect(idsOf(factsOf({entryDate: DATES.entryDate}))).toEqual([
+  expect(idsOf({})).toEqual([]);
+  expect(idsOf({entryDate: DATES.entryDate})).toEqual([
     'registration-7',
     'registration-1',
   ]);
-  expect(idsOf(factsOf(DATES)).sort()).toEqual([...ALL_REMINDER_IDS].sort());
-});
-
-test.each(['registration', 'expiry', 'extensionOpen'])(
-  'switching off %s spares the others',
-  type => {
-    expect(
-      idsOf(factsOf(DATES, {reminderSettings: [{type, enabled: false}]})),
-    ).toEqual(idsOf(factsOf(DATES)).filter(id => !id.startsWith(type)));
-  },
-);
-
-describe('ticks', () => {
-  const ticked = (procedureId, done) =>
-    factsOf(DATES, {procedureStates: [{procedureId, done, doneAt: null}]});
-  const ofExpiry = ['extensionOpen-0', 'expiry-90', 'expiry-30', 'expiry-7'];
-
-  test('registration reminders stop when it is done, and return on undo', () => {
-    expect(idsOf(ticked('registration', true))).toEqual(ofExpiry);
-    expect(
-      idsOf(factsOf({...DATES, registrationDoneDate: '2027-03-10'})),
-    ).toEqual(ofExpiry);
-    expect(idsOf(ticked('registration', false))).toHaveLength(6);
-  });
-
-  test('a ticked extension stops nothing, since applied is not granted', () => {
-    expect(idsOf(ticked('extension', true))).toHaveLength(6);
-  });
+  expect(idsOf({...DATES, registrationDoneDate: '2027-03-10'})).toEqual([
+    'extensionOpen-0',
+    'expiry-90',
+    'expiry-30',
+    'expiry-7',
+  ]);
 });

@@ -25,6 +25,8 @@ for (let year = 2023; year <= 2031; year++) {
 }
 const DAYS = MONTHS.flat();
 
+const POSITIONS = new Map(DAYS.map((day, index) => [day, index]));
+
 export const TESTED_DAYS = DAYS.filter(day => day >= '2024' && day < '2031');
 
 export const ZONES = [
@@ -35,12 +37,12 @@ export const ZONES = [
   'Pacific/Kiritimati',
 ];
 
-export const stepDays = (day, count) => DAYS[DAYS.indexOf(day) + count];
+export const stepDays = (day, count) => DAYS[POSITIONS.get(day) + count];
 
-export const countDays = (from, to) => DAYS.indexOf(to) - DAYS.indexOf(from);
+export const countDays = (from, to) => POSITIONS.get(to) - POSITIONS.get(from);
 
 export function stepMonths(day, count) {
-  const index = MONTHS.findIndex(month => month.includes(day));
+  const index = (day.slice(0, 4) - 2023) * 12 + (day.slice(5, 7) - 1);
   const target = MONTHS[index + count];
   return target[MONTHS[index].indexOf(day)] ?? target.at(-1);
 }
@@ -58,6 +60,8 @@ const CLOCKS = Object.fromEntries(
 
 /** `YYYY-MM-DD HH:mm`, which is how Swedish writes it. */
 export const wallClock = (instant, zone) => CLOCKS[zone].format(instant);
+
+export const dayIn = (instant, zone) => wallClock(instant, zone).slice(0, 10);
 
 /** The first moment that clocks show this time; an hour later if they skip it. */
 export function firstMomentShowing(day, hour, minute, zone) {

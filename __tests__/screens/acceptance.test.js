@@ -3,6 +3,7 @@ import {phone} from '../support/fakePhone';
 import {
   absent,
   DENIED,
+  keepToTheSixReminders,
   launch,
   launchWith,
   pendingTimes,
@@ -39,6 +40,7 @@ test('check 3: prepare extension status', async () => {
 });
 
 test('check 4: reminder scheduling', async () => {
+  keepToTheSixReminders();
   await launchWith({}, 'stay');
   await pickDate('entry-date', '2026-12-07');
   await tap('save-dates');
@@ -53,7 +55,7 @@ test('check 4: reminder scheduling', async () => {
     channelId: 'deadlines',
   });
   expect(content).toMatchObject({
-    title: 'Register by Sun, 7 Mar 2027',
+    title: 'Foreigner registration due Sun, 7 Mar 2027',
     data: {procedureId: 'registration'},
   });
 });

@@ -20,7 +20,7 @@ test.each([
   [
     'another tab',
     'procedures',
-    ['procedure-extension', 'toggle-done', 'enter-new-expiry'],
+    ['procedure-extension', 'toggle-done', 'mark-granted'],
   ],
 ])('stay details opened from %s save to Home', async (_, route, taps) => {
   await launchWith({expiryDate: '2027-01-26'}, route);

@@ -6,6 +6,7 @@ import {
   comeBack,
   DENIED,
   GRANTED,
+  keepToTheSixReminders,
   launchWith,
   NEVER_ASKED,
   pendingTimes,
@@ -17,6 +18,8 @@ import {
   tapReminder,
   tapText,
 } from '../support/student';
+
+beforeEach(keepToTheSixReminders);
 
 test('reminders set in Hanoi move to 09:00 in Seoul', async () => {
   phone.zone = 'Asia/Ho_Chi_Minh';
@@ -34,7 +37,7 @@ test('language, switches and time reach pending reminders at once', async () => 
   );
   await tap('language-ko');
   const {title, body} = phone.pending.get('registration-1').content;
-  expect(title).toContain('2027년 3월 7일');
+  expect(title).toContain('2027년 1월 26일');
   expect(body).not.toMatch(/[a-z]{3}/);
   await tap('remind-registration');
   await pickInstant('reminder-time', new Date('2027-01-06T20:30:00+09:00'));
@@ -112,10 +115,8 @@ describe('a reminder that the system still holds after its time', () => {
 
   beforeEach(() => launchWith({expiryDate: '2027-01-13'}));
 
-  test('is shown once when the app opens on Android, where alarms run late', async () => {
-    expect(await returnAt('2027-01-06T09:10:00+09:00')).toEqual(
-      Platform.OS === 'android' ? ['extension'] : [],
-    );
+  test('is shown once when the app opens', async () => {
+    expect(await returnAt('2027-01-06T09:10:00+09:00')).toEqual(['extension']);
     expect(phone.pending.size).toBe(0);
   });
 
@@ -124,15 +125,15 @@ describe('a reminder that the system still holds after its time', () => {
     expect(await returnAt('2027-01-06T09:10:00+09:00')).toEqual([]);
   });
 
-  test('is dropped the next day, when its count would be wrong', async () => {
+  test('is dropped the next day, when Home says more', async () => {
     expect(await returnAt('2027-01-07T00:10:00+09:00')).toEqual([]);
   });
 });
 
-test('moving the time to earlier today fires nothing', async () => {
+test('moving the time to earlier today shows today’s reminder now', async () => {
   await launchWith({expiryDate: '2027-01-13'}, 'settings');
   await pickInstant('reminder-time', new Date('2027-01-06T07:00:00+09:00'));
-  expect([phone.delivered, phone.pending.size]).toEqual([[], 0]);
+  expect([phone.delivered.length, phone.pending.size]).toEqual([1, 0]);
 });
 
 test('reminders work in Expo Go, which has no channels', async () => {

@@ -1,4 +1,5 @@
 import {editProfile} from '../../src/redux/editTasks';
+import {editStay} from '../../src/redux/stayTasks';
 import {saveChanges} from '../../src/redux/storageTasks';
 import {phone} from '../support/fakePhone';
 import {failCalls} from './support/interference';
@@ -15,11 +16,16 @@ const DEFAULT_PROFILE = {
   entryDate: null,
   expiryDate: null,
   registrationDoneDate: null,
+  studiesEndDate: null,
+  changeDate: null,
+  permitEndDate: null,
   program: null,
   language: 'en',
   reminderHour: 9,
   reminderMinute: 0,
   onboarded: false,
+  datesLost: true,
+  pauseAdviceRead: false,
   updatedAt: null,
 };
 const UNNAMED_TERM = {id: 'spring', name: '', scale: 4.5, createdAt: null};
@@ -47,7 +53,12 @@ const withFirstRow = (name, changes) => [
 async function salvage(name, text) {
   storeSample({[name]: text});
   const {tables, storage} = (await launch()).getState();
-  expect(tables).toEqual({...SAMPLE, [name]: tables[name]});
+  const datesLost = name === 'profile' || name === 'checklistStates';
+  expect(tables).toEqual({
+    ...SAMPLE,
+    profile: {...SAMPLE.profile, datesLost},
+    [name]: tables[name],
+  });
   expect(storage.damageNotice).toBe(true);
   expect(sideCopies(name)).toEqual([text]);
   expect(phone.storage.get(`v1:${name}`)).toBe(text);
@@ -82,7 +93,10 @@ describe('text cut off at any point', () => {
           expected[field] = value;
         }
       }
-      expect([left, await salvage('profile', left)]).toEqual([left, expected]);
+      expect([left, await salvage('profile', left)]).toEqual([
+        left,
+        {...expected, datesLost: true},
+      ]);
     }
   });
 
@@ -143,6 +157,7 @@ describe('a bad value costs that field only', () => {
     const text = JSON.stringify({...SAMPLE.profile, [field]: bad});
     expect(await salvage('profile', text)).toEqual({
       ...SAMPLE.profile,
+      datesLost: true,
       [field]: DEFAULT_PROFILE[field],
     });
   });
@@ -224,7 +239,11 @@ test('a damaged profile cancels no reminder until dates are entered again', asyn
   const store = await launch();
   expect(pendingIds()).toEqual(SAMPLE_REMINDERS);
 
-  await store.dispatch(editProfile({entryDate: '2027-03-02'}));
+  await store.dispatch(editProfile({language: 'ko'}));
+  await settle(store);
+  expect(pendingIds()).toEqual(SAMPLE_REMINDERS);
+
+  await store.dispatch(editStay({entryDate: '2027-03-02'}));
   await settle(store);
   expect(pendingIds()).toEqual(['registration-1', 'registration-7']);
 });

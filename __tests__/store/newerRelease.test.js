@@ -1,4 +1,5 @@
-import {clearAllData, markProcedure} from '../../src/redux/editTasks';
+import {clearAllData} from '../../src/redux/editTasks';
+import {markProcedure} from '../../src/redux/stayTasks';
 import {tableEdits} from '../../src/redux/reducers/tablesSlice';
 import {phone} from '../support/fakePhone';
 import {launch, settle, storedTable} from './support/launch';
@@ -33,7 +34,9 @@ test('fields and rows from a newer release are no damage, and survive a write', 
   const store = await launch();
   Object.values(EDITS).forEach(edit => store.dispatch(edit));
   store.dispatch(markProcedure('work-permit', false));
-  store.dispatch(tableEdits.reminderSwitched({type: 'expiry', enabled: false}));
+  store.dispatch(
+    tableEdits.reminderSwitched({type: 'followUps', enabled: true}),
+  );
   await settle(store);
   expect(store.getState().storage.damageNotice).toBe(false);
   expect(storedTable('profile')).toMatchObject({...LATER, reminderHour: 7});

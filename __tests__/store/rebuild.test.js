@@ -1,15 +1,22 @@
 import {createMemoryScheduler} from '../../src/managers/memoryScheduler';
-import {editProfile, markProcedure} from '../../src/redux/editTasks';
+import {editProfile} from '../../src/redux/editTasks';
+import {editStay, markProcedure} from '../../src/redux/stayTasks';
+import {phone} from '../support/fakePhone';
 import {minutePassed, returnedToApp} from '../../src/redux/lifecycle';
 import {failCalls} from './support/interference';
-import {launch, pendingIds, settle} from './support/launch';
+import {
+  createClock,
+  launch,
+  nextTurn,
+  pendingIds,
+  settle,
+} from './support/launch';
 import {SAMPLE_REMINDERS, storeSample} from './support/sampleTables';
 
 beforeEach(() => storeSample());
 
-test('each rebuild calls cancelAll and then schedule, one rebuild at a time', async () => {
+test('only a change of dates calls cancelAll first, and rebuilds run one at a time', async () => {
   const rebuild = [
-    'cancelAll',
     'schedule registration-7',
     'schedule registration-1',
     'schedule expiry-90',
@@ -23,7 +30,11 @@ test('each rebuild calls cancelAll and then schedule, one rebuild at a time', as
   store.dispatch(editProfile({reminderHour: 7}));
   store.dispatch(returnedToApp());
   await settle(store);
-  expect(scheduler.calls).toEqual([...rebuild, ...rebuild]);
+  expect(scheduler.calls.splice(0)).toEqual([...rebuild, ...rebuild]);
+
+  store.dispatch(editStay({expiryDate: '2028-03-31'}));
+  await settle(store);
+  expect(scheduler.calls.splice(0, 6)).toEqual(['cancelAll', ...rebuild]);
 });
 
 test.each(SAMPLE_REMINDERS)(
@@ -39,7 +50,7 @@ test.each(SAMPLE_REMINDERS)(
     expect(
       store
         .getState()
-        .reminders.scheduled.map(({id}) => id)
+        .reminders.pending.map(({id}) => id)
         .sort(),
     ).toEqual(others);
 
@@ -50,7 +61,7 @@ test.each(SAMPLE_REMINDERS)(
   },
 );
 
-test.each(['cancelAll', 'permission'])(
+test.each(['schedule', 'permission'])(
   'while the %s call fails, only the reminders no longer wanted go',
   async failing => {
     const store = await launch();
@@ -58,5 +69,73 @@ test.each(['cancelAll', 'permission'])(
     store.dispatch(markProcedure('registration', true));
     await settle(store);
     expect(pendingIds()).toEqual(['expiry-30', 'expiry-7', 'expiry-90']);
+  },
+);
+
+describe('with time limits', () => {
+  beforeEach(() =>
+    jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick']}),
+  );
+
+  const WAYS_IN = {
+    launch: () => void launch(),
+    return: store => store.dispatch(returnedToApp()),
+  };
+
+  test.each(Object.keys(WAYS_IN))(
+    'killed at any call of a %s, the app loses no reminder',
+    async way => {
+      let finished = false;
+      let fatal = 0;
+      for (; !finished; fatal++) {
+        phone.beforeCall = async () => {};
+        const store = await launch();
+        let calls = 0;
+        phone.beforeCall = () => calls++ >= fatal && new Promise(() => {});
+        WAYS_IN[way](store);
+        await nextTurn();
+        expect([fatal, pendingIds()]).toEqual([fatal, SAMPLE_REMINDERS]);
+        finished = calls <= fatal;
+      }
+      expect(fatal).toBeGreaterThan(SAMPLE_REMINDERS.length * 2);
+    },
+  );
+
+  test.each(['permission', 'pending', 'schedule', 'cancel'])(
+    'a %s call that hangs counts as failed, and blocks no later rebuild',
+    async hanging => {
+      const store = await launch();
+      phone.beforeCall = operation =>
+        operation === hanging && new Promise(() => {});
+      store.dispatch(markProcedure('registration', true));
+      await jest.advanceTimersByTimeAsync(20_000);
+      expect(store.getState().reminders.incomplete).toBe(true);
+      expect(pendingIds()).toEqual(
+        expect.arrayContaining(['expiry-30', 'expiry-7', 'expiry-90']),
+      );
+
+      phone.beforeCall = async () => {};
+      store.dispatch(minutePassed());
+      await settle(store);
+      expect(pendingIds()).toEqual(['expiry-30', 'expiry-7', 'expiry-90']);
+    },
+  );
+});
+
+test.each(['permission', 'pending', 'schedule'])(
+  'a reminder of today survives a failed %s call and a change of dates, and is shown once',
+  async failing => {
+    const clock = createClock('2028-02-22T18:00:00+09:00');
+    const store = await launch({clock});
+    clock.time += 3_600_000;
+    const recover = failCalls(operation => operation === failing);
+    store.dispatch(editStay({changeDate: '2028-02-20'}));
+    await settle(store);
+    recover();
+    store.dispatch(minutePassed());
+    await settle(store);
+    expect(phone.delivered.map(({content}) => content.data.day)).toEqual([
+      '2028-02-22',
+    ]);
   },
 );

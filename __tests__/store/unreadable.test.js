@@ -22,7 +22,7 @@ test.each([
   ['profile', 'stay'],
   ['reminderSettings', 'stay'],
   ['procedureStates', 'stay'],
-  ['checklistStates', 'checklist'],
+  ['checklistStates', 'stay'],
   ['gpaTerms', 'gpa'],
   ['gpaCourses', 'gpa'],
 ])(
@@ -33,7 +33,6 @@ test.each([
     const store = await launch();
     expect(store.getState().storage.groups).toEqual({
       stay: 'ready',
-      checklist: 'ready',
       gpa: 'ready',
       [group]: 'unreadable',
     });

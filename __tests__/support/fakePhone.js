@@ -32,6 +32,16 @@ export function resetPhone() {
 
 resetPhone();
 
+/** Shows what has fallen due, as the system does while the app is closed. */
+export function deliverDue(now) {
+  for (const [id, request] of phone.pending) {
+    if (request.trigger.date <= now) {
+      phone.pending.delete(id);
+      phone.delivered.push(request);
+    }
+  }
+}
+
 const call =
   (operation, act) =>
   async (...args) => {
@@ -83,8 +93,9 @@ export const notifications = {
       : phone.delivered.push(request),
   ),
   getAllScheduledNotificationsAsync: call('pending', () =>
-    [...phone.pending.values()].map(({identifier, trigger}) => ({
+    [...phone.pending.values()].map(({identifier, content, trigger}) => ({
       identifier,
+      content,
       trigger:
         Platform.OS === 'android'
           ? {type: 'date', value: trigger.date.getTime()}

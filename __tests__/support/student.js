@@ -2,7 +2,7 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, Linking, Platform} from 'react-native';
 import App from '../../App';
-import {phone} from './fakePhone';
+import {deliverDue, phone} from './fakePhone';
 
 export const DENIED = {status: 'denied', granted: false, canAskAgain: false};
 export const GRANTED = {status: 'granted', granted: true, canAskAgain: true};
@@ -84,6 +84,38 @@ export async function comeBack() {
   act(() => appStateListeners.forEach(listener => listener('active')));
   await wait();
 }
+
+export const setClock = (day, time = '08:00') =>
+  jest.setSystemTime(new Date(`${day}T${time}+09:00`));
+
+/** Closes the app, lets the phone deliver what falls due, and opens it on that day. */
+export function reopenOn(day, route, time) {
+  setClock(day, time);
+  deliverDue(Date.now());
+  return restart(route);
+}
+
+export const ticked = (procedureId, day) => ({
+  procedureId,
+  done: true,
+  doneAt: `${day}T03:00:00.000Z`,
+});
+
+export const keepToTheSixReminders = () =>
+  seed(
+    'reminderSettings',
+    ['otherDeadlines', 'followUps'].map(kind => ({type: kind, enabled: false})),
+  );
+
+/** The days in Seoul of the pending reminders that open a procedure, as month-day. */
+export const pendingDays = procedureId =>
+  [...phone.pending.values()]
+    .filter(({content}) => content.data.procedureId === procedureId)
+    .map(({trigger}) =>
+      new Date(+trigger.date + 9 * 3_600_000).toISOString().slice(5, 10),
+    )
+    .sort()
+    .join(' ');
 
 export async function tapReminder(procedureId) {
   phone.lastTap = {notification: {request: {content: {data: {procedureId}}}}};

@@ -58,6 +58,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   ink?: Ink;
+  expanded?: boolean;
   testID?: string;
 }
 
@@ -66,6 +67,7 @@ export function IconButton({
   label,
   onPress,
   ink,
+  expanded,
   testID,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
@@ -73,6 +75,7 @@ export function IconButton({
     <Tappable
       testID={testID}
       aria-label={label}
+      aria-expanded={expanded}
       onPress={() => onPress()}
       style={styles.iconOnly}>
       <Icon name={icon} ink={ink} />

@@ -1,8 +1,9 @@
 import {Children, Fragment, ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {layout} from '../styles/layout';
+import {Accent} from '../styles/palette';
 import {SIZE} from '../styles/sizes';
-import {themedSheet} from '../styles/theme';
+import {themedSheet, useTheme} from '../styles/theme';
 import {Icon, IconName} from './icon';
 import {Txt} from './txt';
 
@@ -41,10 +42,20 @@ export function Card({title, icon, testID, children}: Props): ReactElement {
 }
 
 /** Edge-to-edge rows with a hairline between them. */
-export function RowsCard({children}: {children: ReactNode}): ReactElement {
+export function RowsCard({
+  accent,
+  testID,
+  children,
+}: Pick<Props, 'testID' | 'children'> & {accent?: Accent}): ReactElement {
   const styles = useStyles();
+  const {palette} = useTheme();
   return (
-    <View style={styles.card}>
+    <View
+      testID={testID}
+      style={[
+        styles.card,
+        accent && {borderWidth: 2, borderColor: palette.ink[accent]},
+      ]}>
       {Children.map(children, (row, index) =>
         row ? (
           <Fragment>

@@ -1,9 +1,11 @@
 import {ReactElement, useState} from 'react';
 import {Button} from './button';
 import {Dialog} from './dialog';
+import {IconName} from './icon';
 
 interface Props {
   label: string;
+  icon?: IconName;
   question: string;
   consequence: string;
   onConfirm: () => void;
@@ -14,6 +16,7 @@ interface Props {
 /** A destructive button that asks first. */
 export function ConfirmButton({
   label,
+  icon = 'delete-outline',
   question,
   consequence,
   onConfirm,
@@ -25,7 +28,7 @@ export function ConfirmButton({
     <>
       <Button
         kind="destructive"
-        icon="delete-outline"
+        icon={icon}
         testID={testID}
         label={label}
         onPress={() => setAsking(true)}
@@ -37,7 +40,7 @@ export function ConfirmButton({
           onClose={() => setAsking(false)}>
           <Button
             kind="destructive"
-            icon="delete-outline"
+            icon={icon}
             testID={confirmTestID}
             label={label}
             onPress={() => {

@@ -2,7 +2,11 @@ import {isRunningInExpoGo} from 'expo';
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 import {ReminderPermission} from '../models/reminder';
-import {ReminderScheduler, WordedReminder} from './reminderScheduler';
+import {
+  payloadOf,
+  ReminderScheduler,
+  WordedReminder,
+} from './reminderScheduler';
 
 const CHANNEL_ID = 'deadlines';
 
@@ -10,15 +14,13 @@ const CHANNEL_ID = 'deadlines';
 const hasOwnChannel = (): boolean =>
   Platform.OS === 'android' && !isRunningInExpoGo();
 
-const contentOf = ({
-  title,
-  body,
-  procedureId,
-}: WordedReminder): Notifications.NotificationContentInput => ({
-  title,
-  body,
+const contentOf = (
+  reminder: WordedReminder,
+): Notifications.NotificationContentInput => ({
+  title: reminder.title,
+  body: reminder.body,
   sound: true,
-  data: {procedureId},
+  data: payloadOf(reminder),
 });
 
 async function isChannelSilenced(): Promise<boolean> {
@@ -50,6 +52,7 @@ export function createDeviceScheduler(): ReminderScheduler {
     }),
   });
   return {
+    stopsWhenUnused: Platform.OS === 'android',
     async schedule(reminder) {
       if ((await permissionStatus()) !== 'granted') {
         return 'denied';
@@ -65,25 +68,23 @@ export function createDeviceScheduler(): ReminderScheduler {
       });
       return 'scheduled';
     },
-    async deliverIfLate(reminder) {
-      const held = await Notifications.getAllScheduledNotificationsAsync();
-      // Only Android lists a date trigger's time, as `value`.
-      const late = held.some(
-        ({identifier, trigger}) =>
-          identifier === reminder.id &&
-          trigger !== null &&
-          'value' in trigger &&
-          trigger.value === Date.parse(reminder.fireAt),
-      );
-      if (late) {
-        await Notifications.scheduleNotificationAsync({
-          identifier: reminder.id,
-          content: contentOf(reminder),
-          trigger: {channelId: CHANNEL_ID},
-        });
-        await Notifications.cancelScheduledNotificationAsync(reminder.id);
-      }
+    async showNow(reminder) {
+      await Notifications.scheduleNotificationAsync({
+        // An id of its own, so that cancelling the held one cannot take this too.
+        identifier: `${reminder.id}-now`,
+        content: contentOf(reminder),
+        trigger: {channelId: CHANNEL_ID},
+      });
     },
+    // iOS lists a date trigger as an interval, so the time is read from the payload.
+    held: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(
+        ({identifier, content}) => ({
+          ...content.data,
+          id: identifier,
+          title: content.title ?? '',
+        }),
+      ),
     cancel: id => Notifications.cancelScheduledNotificationAsync(id),
     cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
     permissionStatus,

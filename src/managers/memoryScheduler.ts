@@ -1,5 +1,9 @@
 import {ReminderPermission} from '../models/reminder';
-import {ReminderScheduler, WordedReminder} from './reminderScheduler';
+import {
+  payloadOf,
+  ReminderScheduler,
+  WordedReminder,
+} from './reminderScheduler';
 
 export interface MemoryScheduler extends ReminderScheduler {
   permission: ReminderPermission;
@@ -12,6 +16,7 @@ export function createMemoryScheduler(
   permission: ReminderPermission,
 ): MemoryScheduler {
   const scheduler: MemoryScheduler = {
+    stopsWhenUnused: false,
     permission,
     pending: new Map(),
     calls: [],
@@ -23,7 +28,15 @@ export function createMemoryScheduler(
       scheduler.pending.set(reminder.id, reminder);
       return 'scheduled';
     },
-    async deliverIfLate() {},
+    async showNow({id}) {
+      scheduler.calls.push(`showNow ${id}`);
+    },
+    held: async () =>
+      [...scheduler.pending.values()].map(reminder => ({
+        ...payloadOf(reminder),
+        id: reminder.id,
+        title: reminder.title,
+      })),
     async cancel(id) {
       scheduler.calls.push(`cancel ${id}`);
       scheduler.pending.delete(id);

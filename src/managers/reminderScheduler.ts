@@ -1,15 +1,35 @@
-import {ReminderPermission, ScheduledReminder} from '../models/reminder';
+import {
+  HeldReminder,
+  ReminderPermission,
+  ScheduledReminder,
+} from '../models/reminder';
 
 export interface WordedReminder extends ScheduledReminder {
   title: string;
   body: string;
 }
 
+/** What goes with a notification, and comes back when it is listed or tapped. */
+export const payloadOf = ({
+  type,
+  day,
+  fireAt,
+  duty,
+}: ScheduledReminder): Omit<HeldReminder, 'id' | 'title'> => ({
+  type,
+  day,
+  fireAt,
+  ...(duty && {dutyId: duty.id, procedureId: duty.procedureId}),
+});
+
 export interface ReminderScheduler {
+  /** The system stops an app that goes unused for a few months. */
+  readonly stopsWhenUnused: boolean;
   /** Replaces a pending reminder of the same id. */
   schedule(reminder: WordedReminder): Promise<'scheduled' | 'denied'>;
-  /** Shows a reminder now if it is past its time and the system still holds it. Android may hold one for an hour. */
-  deliverIfLate(reminder: WordedReminder): Promise<void>;
+  showNow(reminder: WordedReminder): Promise<void>;
+  /** What the system has yet to show. Android may hold one for an hour past its time. */
+  held(): Promise<HeldReminder[]>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
   permissionStatus(): Promise<ReminderPermission>;

@@ -1,6 +1,6 @@
 import {boolean, InferType, object} from 'yup';
 import {CalendarDay} from '../utils/calendarDay';
-import {storedId, storedInstant} from './fields';
+import {storedDay, storedId, storedInstant} from './fields';
 import {Translated} from './language';
 
 export const PROCEDURE_IDS = [
@@ -26,6 +26,8 @@ export type DeadlineRule =
 export interface Procedure {
   id: ProcedureId;
   deadlineRule: DeadlineRule;
+  /** It is filed or booked there. */
+  onHiKorea: boolean;
   title: Translated;
   summary: Translated;
   warning?: Translated;
@@ -41,6 +43,8 @@ export const storedProcedureState = object({
   procedureId: storedId,
   done: boolean().required(),
   doneAt: storedInstant,
+  // The date that stood when the tick was made, which names its occasion.
+  forDate: storedDay,
 });
 
 export type ProcedureState = InferType<typeof storedProcedureState>;

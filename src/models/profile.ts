@@ -10,20 +10,21 @@ export const storedProfile = object({
   entryDate: storedDay,
   expiryDate: storedDay,
   registrationDoneDate: storedDay,
+  studiesEndDate: storedDay,
+  changeDate: storedDay,
+  permitEndDate: storedDay,
   program: storedChoice(PROGRAMS),
   language: string().oneOf(LANGUAGES).required(),
   reminderHour: number().integer().min(0).max(23).default(9),
   reminderMinute: number().integer().min(0).max(59).default(0),
   onboarded: storedFlag,
+  // Damage may have cost dates that the pending reminders still know.
+  datesLost: storedFlag,
+  pauseAdviceRead: storedFlag,
   updatedAt: storedInstant,
 });
 
 export type Profile = InferType<typeof storedProfile>;
-
-export type StayDetails = Pick<
-  Profile,
-  'entryDate' | 'expiryDate' | 'registrationDoneDate' | 'program'
->;
 
 export const blankProfile = (language: Language): Profile => ({
   ...storedProfile.getDefault(),

@@ -1,5 +1,6 @@
 import {boolean, InferType, object} from 'yup';
 import {CalendarDay} from '../utils/calendarDay';
+import {Duty, DutyId} from './duty';
 import {storedId} from './fields';
 import {ProcedureId} from './procedure';
 
@@ -7,6 +8,8 @@ export const REMINDER_TYPES = [
   'registration',
   'expiry',
   'extensionOpen',
+  'otherDeadlines',
+  'followUps',
 ] as const;
 
 export type ReminderType = (typeof REMINDER_TYPES)[number];
@@ -21,12 +24,24 @@ export type ReminderSetting = InferType<typeof storedReminderSetting>;
 export interface ScheduledReminder {
   id: string;
   type: ReminderType;
-  offsetDays: number;
+  day: CalendarDay;
   fireAt: string;
-  procedureId: ProcedureId;
-  /** The date that the text names, since a reminder may be read days late. */
-  deadline: CalendarDay;
+  /** What it is about, with its step on the reminder's day. A check-in and a test have none. */
+  duty?: Duty;
 }
+
+/** What the system says that it holds. One set by an earlier release has only some of these. */
+export interface HeldReminder {
+  id: string;
+  title: string;
+  type?: ReminderType;
+  day?: CalendarDay;
+  fireAt?: string;
+  dutyId?: DutyId;
+  procedureId?: ProcedureId;
+}
+
+export const TEST_REMINDER_ID = 'test';
 
 /** `askable`: not granted, and the system will still show its prompt. */
 export type ReminderPermission =

@@ -18,7 +18,7 @@ export interface Tables {
 export type TableName = keyof Tables;
 
 /** Tables that load, or fail to load, together. The countdown needs only `stay`. */
-export type TableGroup = 'stay' | 'checklist' | 'gpa';
+export type TableGroup = 'stay' | 'gpa';
 
 export const blankTables = (language: Language): Tables => ({
   profile: blankProfile(language),

@@ -1,12 +1,13 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {ParseKeys} from 'i18next';
-import {ComponentType, ReactElement} from 'react';
+import {ComponentProps, ComponentType, ReactElement} from 'react';
 import {Platform} from 'react-native';
 import {enableScreens} from 'react-native-screens';
 import {BackButton} from '../components/button';
 import {useWording} from '../components/wording';
-import {useTracker} from '../redux/hooks';
+import {useTracker, useTrackerDispatch} from '../redux/hooks';
+import {undoEvents} from '../redux/reducers/undoSlice';
 import {ContactsScene} from '../scenes/contacts/contactsScene';
 import {ConverterScene} from '../scenes/gpa/converterScene';
 import {TermScene} from '../scenes/gpa/termScene';
@@ -52,6 +53,23 @@ const SCENES: Record<
   Settings: ['settings.title', () => SettingsScene],
 };
 
+/** Whatever opens Stay Details, a button or a link, returns to the form that is already open. */
+const oneStayForm: ComponentProps<
+  typeof Stack.Navigator
+>['UNSTABLE_router'] = router => ({
+  getStateForAction: (state, action, options) =>
+    router.getStateForAction(
+      state,
+      action.type === 'NAVIGATE' &&
+        action.payload &&
+        'name' in action.payload &&
+        action.payload.name === 'Stay'
+        ? {...action, payload: {...action.payload, pop: true}}
+        : action,
+      options,
+    ),
+});
+
 /** Setup has no links, so one that arrives waits for the main navigator. */
 export function SetupNavigator(): ReactElement {
   return (
@@ -67,14 +85,17 @@ export function SetupNavigator(): ReactElement {
 
 export function MainNavigator(): ReactElement {
   const {t} = useWording();
+  const dispatch = useTrackerDispatch();
   const erasures = useTracker(state => state.storage.erasures);
   return (
     <NavigationContainer
       linking={linking}
+      onStateChange={() => dispatch(undoEvents.withdrawn())}
       theme={useNavigationTheme()}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
         screenLayout={guardedScene}
+        UNSTABLE_router={oneStayForm}
         screenOptions={({navigation}) => ({
           // The library's button is under 48 px in a browser, and speaks the system's language on a phone.
           headerLeft: () => <BackButton onPress={navigation.goBack} />,

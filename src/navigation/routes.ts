@@ -12,7 +12,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Setup: undefined;
-  Stay: undefined;
+  /** `ask` says why she was sent there. */
+  Stay: {ask?: 'newExpiry' | 'newStatus' | 'entry'} | undefined;
   Procedure: {id: ProcedureId};
   WorkRules: undefined;
   GpaConverter: undefined;

@@ -1,17 +1,19 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {ChecklistItem} from '../models/checklist';
 import {GpaCourse, storedTerm} from '../models/gpa';
-import {ProcedureId} from '../models/procedure';
 import {Profile} from '../models/profile';
+import {StayDetails} from '../models/stay';
 import {enterGrade} from '../rules/gpa';
 import {tableEdits} from './reducers/tablesSlice';
+import {undoEvents, UndoOffer} from './reducers/undoSlice';
 import {dismissDeliveredReminders} from './reminderTasks';
 import {Task} from './state';
 import {eraseStorage, whenSaved} from './storageTasks';
 
 /** Resolves to whether the change was stored. */
 export const editProfile =
-  (changes: Partial<Profile>): Task<Promise<boolean>> =>
+  (
+    changes: Partial<Omit<Profile, keyof StayDetails>>,
+  ): Task<Promise<boolean>> =>
   async (dispatch, getState, {clock}) => {
     // A profile that has not loaded is never written.
     if (getState().storage.groups.stay !== 'ready') {
@@ -26,22 +28,13 @@ export const editProfile =
     return dispatch(whenSaved());
   };
 
-export const markProcedure =
-  (id: ProcedureId, done: boolean): Task =>
-  (dispatch, _, {clock}) => {
-    dispatch(
-      tableEdits.procedureMarked({id, done, at: clock.now().toISOString()}),
-    );
-  };
-
-export const tickItem =
-  (item: ChecklistItem, checked: boolean): Task =>
-  dispatch => {
-    if (item.procedureId) {
-      dispatch(markProcedure(item.procedureId, checked));
-    } else {
-      dispatch(tableEdits.checklistEdited({itemId: item.id, checked}));
-    }
+/** Offers to undo the edit, under this message. */
+export const undoably =
+  (message: UndoOffer['message'], edit: () => unknown): Task =>
+  (dispatch, getState) => {
+    const before = getState().tables;
+    edit();
+    dispatch(undoEvents.offered({message, before}));
   };
 
 export const addCourse = (termId: string) =>

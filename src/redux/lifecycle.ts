@@ -9,11 +9,7 @@ const MINUTE = 60_000;
 /** Loads whatever has not loaded, and rebuilds the reminders. Also serves as Retry. */
 export const openStoredData = (): Task<Promise<void>> => async dispatch => {
   await dispatch(loadGroup('stay'));
-  await Promise.all([
-    dispatch(rebuildReminders()),
-    dispatch(loadGroup('checklist')),
-    dispatch(loadGroup('gpa')),
-  ]);
+  await Promise.all([dispatch(rebuildReminders()), dispatch(loadGroup('gpa'))]);
 };
 
 export const minutePassed =
@@ -22,7 +18,13 @@ export const minutePassed =
     const {time, reminders} = getState();
     const reading = readClock(clock);
     dispatch(clockRead(reading));
-    if (reminders.incomplete || reading.zone !== time.zone) {
+    const clockWasSet = Math.abs(reading.now - time.now) > 2 * MINUTE;
+    if (
+      reminders.incomplete ||
+      clockWasSet ||
+      reading.zone !== time.zone ||
+      reading.today !== time.today
+    ) {
       void dispatch(rebuildReminders());
     }
   };

@@ -1,63 +1,109 @@
 import {wordReminder} from '../managers/reminderWording';
 import {translatorFor} from '../managers/translator';
-import {ScheduledReminder} from '../models/reminder';
-import {ALL_REMINDER_IDS, planReminders} from '../rules/reminderPlan';
+import {TEST_REMINDER_ID} from '../models/reminder';
+import {mayKnowLostDate, reminderChanges} from '../rules/reminderChanges';
+import {planReminders} from '../rules/reminderPlan';
+import {timeOfDay} from '../utils/calendarDay';
+import {withinTime} from '../utils/timeLimit';
 import {reminderEvents} from './reducers/remindersSlice';
-import {selectLanguage} from './selectors';
+import {readClock} from './reducers/timeSlice';
+import {selectLanguage, selectStayFacts} from './selectors';
 import {Task, TrackerState} from './state';
+
+const CALL_LIMIT_MS = 5000;
+const TEST_DELAY_MS = 10_000;
 
 const channelName = (state: TrackerState): string =>
   translatorFor(selectLanguage(state))('notification.channel');
 
-/** The one place that changes what is pending. It never rejects. */
+/** Runs calls to the system. One that fails or hangs gives undefined, and is remembered. */
+function createAttempts() {
+  const attempts = {
+    failed: false,
+    run: <T>(call: Promise<T>): Promise<T | undefined> =>
+      withinTime(CALL_LIMIT_MS, call).catch(
+        () => void (attempts.failed = true),
+      ),
+  };
+  return attempts;
+}
+
+/**
+ * The one place that changes what is pending. It sets the plan by fixed ids
+ * before it cancels anything, so that being killed halfway leaves no gap. Only
+ * `afresh`, after a change of dates, cancels everything first. It never rejects.
+ */
 export const rebuildReminders =
-  (): Task<Promise<void>> =>
+  ({afresh = false} = {}): Task<Promise<void>> =>
   (dispatch, getState, {clock, scheduler, reminderQueue}) =>
     reminderQueue(async () => {
-      const state = getState();
-      if (state.storage.groups.stay !== 'ready') {
+      if (getState().storage.groups.stay !== 'ready') {
         return;
       }
-      let incomplete = false;
-      const failed = (): undefined => {
-        incomplete = true;
-      };
-      await scheduler.nameChannel(channelName(state)).catch(failed);
-      const permission =
-        (await scheduler.permissionStatus().catch(failed)) ??
-        state.reminders.permission;
-      const language = selectLanguage(state);
-      const {toCome, dueToday} =
-        permission === 'granted' || incomplete
-          ? planReminders(state.tables, clock.now(), clock.zone())
-          : {toCome: [], dueToday: []};
-      for (const reminder of dueToday) {
-        await scheduler
-          .deliverIfLate(wordReminder(reminder, language))
-          .catch(() => undefined);
-      }
-      if (!state.reminders.sparePending) {
-        // With the system already failing, what is cancelled might not come back.
-        if (!incomplete) {
-          await scheduler.cancelAll().catch(failed);
-        }
-        if (incomplete) {
-          const unplanned = ALL_REMINDER_IDS.filter(
-            id => !toCome.some(reminder => reminder.id === id),
-          );
-          await Promise.allSettled(unplanned.map(id => scheduler.cancel(id)));
-        }
-      }
-      const scheduled: ScheduledReminder[] = [];
-      for (const reminder of toCome) {
-        const outcome = await scheduler
-          .schedule(wordReminder(reminder, language))
-          .catch(failed);
-        if (outcome === 'scheduled') {
-          scheduled.push(reminder);
+      const attempts = createAttempts();
+      const {run} = attempts;
+      const [permission, held] = await Promise.all([
+        run(scheduler.permissionStatus()),
+        run(scheduler.held()),
+        run(scheduler.nameChannel(channelName(getState()))),
+      ]);
+
+      const time = readClock(clock);
+      const state = {...getState(), time};
+      const facts = selectStayFacts(state);
+      const {profile, reminderSettings} = state.tables;
+      // A check that failed is no refusal.
+      const allowed = (permission ?? 'granted') === 'granted';
+      const plan = allowed
+        ? planReminders(facts, {
+            settings: reminderSettings,
+            time: timeOfDay(profile.reminderHour, profile.reminderMinute),
+            checkIns: scheduler.stopsWhenUnused,
+          })
+        : [];
+      const {showNow, schedule} = reminderChanges(
+        plan,
+        held ?? [],
+        time.now,
+        time.today,
+      );
+
+      const keep = new Set([TEST_REMINDER_ID, ...schedule.map(({id}) => id)]);
+      for (const reminder of showNow) {
+        const shown = scheduler.showNow(
+          wordReminder(reminder, profile.language),
+        );
+        if (!(await run(shown.then(() => true)))) {
+          keep.add(reminder.id);
         }
       }
-      dispatch(reminderEvents.rebuilt({permission, scheduled, incomplete}));
+      // With the system already failing, what is cancelled might not come back.
+      if (afresh && (!attempts.failed || plan.length === 0)) {
+        await run(scheduler.cancelAll());
+      }
+      await Promise.all(
+        schedule.map(reminder =>
+          run(scheduler.schedule(wordReminder(reminder, profile.language))),
+        ),
+      );
+      const unwanted = (held ?? []).filter(
+        reminder =>
+          !keep.has(reminder.id) &&
+          !(
+            profile.datesLost &&
+            mayKnowLostDate(reminder, facts, reminderSettings)
+          ),
+      );
+      await Promise.all(unwanted.map(({id}) => run(scheduler.cancel(id))));
+
+      const pending = (await run(scheduler.held())) ?? [];
+      dispatch(
+        reminderEvents.rebuilt({
+          permission: permission ?? state.reminders.permission,
+          pending,
+          incomplete: attempts.failed,
+        }),
+      );
     });
 
 export const askForReminders =
@@ -65,14 +111,31 @@ export const askForReminders =
   async (dispatch, getState, {scheduler}) => {
     // Android 13 shows its prompt only once a channel exists. If the prompt
     // fails, the permission stays as it was and Home's banner says so.
-    await scheduler.nameChannel(channelName(getState())).catch(() => undefined);
+    await createAttempts().run(scheduler.nameChannel(channelName(getState())));
     await scheduler.requestPermission().catch(() => undefined);
     await dispatch(rebuildReminders());
     dispatch(reminderEvents.prompted());
+  };
+
+/** It takes the same way as a real one, a moment ahead so that she can lock the phone. True if it was set. */
+export const sendTestReminder =
+  (): Task<Promise<boolean>> =>
+  async (_, getState, {clock, scheduler}) => {
+    const state = getState();
+    const fireAt = new Date(
+      clock.now().getTime() + TEST_DELAY_MS,
+    ).toISOString();
+    const test = wordReminder(
+      {id: TEST_REMINDER_ID, type: 'followUps', day: state.time.today, fireAt},
+      selectLanguage(state),
+    );
+    return (
+      (await createAttempts().run(scheduler.schedule(test))) === 'scheduled'
+    );
   };
 
 /** Queued, so that nothing can be delivered after it. */
 export const dismissDeliveredReminders =
   (): Task<Promise<void>> =>
   (_, __, {scheduler, reminderQueue}) =>
-    reminderQueue(() => scheduler.dismissDelivered()).catch(() => undefined);
+    reminderQueue(() => createAttempts().run(scheduler.dismissDelivered()));

@@ -1,23 +1,22 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {
   ADDRESS_ITEM_ID,
   ChecklistItem,
   ChecklistState,
   UNTOUCHED_ITEM,
 } from '../models/checklist';
+import {Duty} from '../models/duty';
 import {GpaCourse} from '../models/gpa';
 import {Language} from '../models/language';
-import {DeadlineRule, ProcedureId} from '../models/procedure';
-import {Profile, StayDetails} from '../models/profile';
-import {ReminderPermission, ScheduledReminder} from '../models/reminder';
-import {isProcedureDone} from '../rules/completion';
-import {
-  addressReportDeadline,
-  Countdown,
-  countdownTo,
-  registrationDeadline,
-} from '../rules/deadlines';
-import {CalendarDay} from '../utils/calendarDay';
+import {ProcedureId} from '../models/procedure';
+import {Profile} from '../models/profile';
+import {ReminderPermission, TEST_REMINDER_ID} from '../models/reminder';
+import {DATE_FIELDS, StayDates, StayFacts} from '../models/stay';
+import {dutiesOf} from '../rules/duties';
+import {planReminders} from '../rules/reminderPlan';
+import {Progress, progressOf} from '../rules/ticks';
+import {CalendarDay, timeOfDay} from '../utils/calendarDay';
 import {TrackerState} from './state';
 
 export const selectProfile = (state: TrackerState): Profile =>
@@ -29,73 +28,96 @@ export const selectLanguage = (state: TrackerState): Language =>
 export const selectToday = (state: TrackerState): CalendarDay =>
   state.time.today;
 
-export const selectHasDates = ({tables: {profile}}: TrackerState): boolean =>
-  profile.entryDate !== null || profile.expiryDate !== null;
-
-export const selectProcedureDone = (
-  {tables, time}: TrackerState,
-  id: ProcedureId,
-): boolean =>
-  isProcedureDone(
-    id,
-    tables.profile,
-    tables.procedureStates,
-    time.today,
-    time.zone,
-  );
-
 export const selectItemState = (
   state: TrackerState,
   id: string,
 ): Omit<ChecklistState, 'itemId'> =>
   state.tables.checklistStates.find(row => row.itemId === id) ?? UNTOUCHED_ITEM;
 
-export const selectItemChecked = (
+export const selectDates = createSelector(
+  [
+    selectProfile,
+    (state: TrackerState) => selectItemState(state, ADDRESS_ITEM_ID).moveInDate,
+  ],
+  (profile, moveInDate) =>
+    Object.fromEntries(
+      DATE_FIELDS.map(field => [
+        field,
+        field === 'moveInDate' ? moveInDate : profile[field],
+      ]),
+    ) as StayDates,
+  // A new language or reminder time leaves the duties as they are.
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+export const selectHasDates = (state: TrackerState): boolean =>
+  Object.values(selectDates(state)).some(Boolean);
+
+export const selectStayFacts = createSelector(
+  [
+    selectDates,
+    (state: TrackerState) => selectProfile(state).program,
+    (state: TrackerState) => state.tables.procedureStates,
+    selectToday,
+    (state: TrackerState) => state.time.zone,
+  ],
+  (dates, program, ticks, today, zone): StayFacts => ({
+    ...dates,
+    program,
+    ticks,
+    today,
+    zone,
+  }),
+);
+
+export const selectDuties = createSelector([selectStayFacts], dutiesOf);
+
+export const selectDutyOf = (
   state: TrackerState,
-  item: ChecklistItem,
-): boolean =>
-  item.procedureId
-    ? selectProcedureDone(state, item.procedureId)
-    : selectItemState(state, item.id).checked;
+  id: ProcedureId | null,
+): Duty | undefined =>
+  selectDuties(state).find(duty => duty.procedureId === id);
 
-const countdownSelector = (
-  selectStart: (state: TrackerState) => CalendarDay | null,
-  deadlineFrom: (start: CalendarDay) => CalendarDay,
-) =>
-  createSelector([selectStart, selectToday], (start, today) =>
-    start ? countdownTo(deadlineFrom(start), today) : null,
-  );
-
-const COUNTDOWNS: Record<
-  DeadlineRule,
-  (state: TrackerState) => Countdown | null
-> = {
-  none: () => null,
-  entryPlus90: countdownSelector(
-    state => selectProfile(state).entryDate,
-    registrationDeadline,
-  ),
-  moveInPlus15: countdownSelector(
-    state => selectItemState(state, ADDRESS_ITEM_ID).moveInDate,
-    addressReportDeadline,
-  ),
-  expiryWindow: countdownSelector(
-    state => selectProfile(state).expiryDate,
-    expiry => expiry,
-  ),
-};
-
-/** Null while the date that it counts from is not set. */
-export const selectCountdown = (
+export const selectProgress = (
   state: TrackerState,
-  rule: DeadlineRule,
-): Countdown | null => COUNTDOWNS[rule](state);
+  id: ProcedureId,
+): Progress => progressOf(selectStayFacts(state), id);
 
-export const selectNextReminder = ({
-  reminders,
-  time,
-}: TrackerState): ScheduledReminder | undefined =>
-  reminders.scheduled.find(reminder => Date.parse(reminder.fireAt) > time.now);
+export const selectItemProgress = (
+  state: TrackerState,
+  {id, procedureId}: ChecklistItem,
+): Progress =>
+  procedureId
+    ? selectProgress(state, procedureId)
+    : selectItemState(state, id).checked
+      ? 'done'
+      : 'open';
+
+/** What the system holds for later, earliest first. */
+export const selectPendingReminders = createSelector(
+  [
+    (state: TrackerState) => state.reminders.pending,
+    (state: TrackerState) => state.time.now,
+  ],
+  (pending, now) =>
+    pending
+      .flatMap(({fireAt, ...held}) =>
+        fireAt && Date.parse(fireAt) > now && held.id !== TEST_REMINDER_ID
+          ? [{...held, fireAt}]
+          : [],
+      )
+      .sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt)),
+);
+
+/** Some would still come if every switch were on. */
+export function selectRemindersSwitchedOff(state: TrackerState): boolean {
+  const {reminderHour, reminderMinute} = selectProfile(state);
+  return planReminders(selectStayFacts(state), {
+    settings: [],
+    time: timeOfDay(reminderHour, reminderMinute),
+    checkIns: false,
+  }).some(({fireAt}) => Date.parse(fireAt) > state.time.now);
+}
 
 /** Why reminders cannot come, when that is worth a banner. */
 export function selectReminderObstacle(
@@ -123,22 +145,6 @@ export const selectCourses = (
   state: TrackerState,
   termId: string,
 ): GpaCourse[] => selectCoursesByTerm(state).get(termId) ?? [];
-
-/** Field by field, so that a new language or reminder time redraws none of its readers. */
-export const selectStayDetails = createSelector(
-  [
-    (state: TrackerState) => selectProfile(state).entryDate,
-    (state: TrackerState) => selectProfile(state).expiryDate,
-    (state: TrackerState) => selectProfile(state).registrationDoneDate,
-    (state: TrackerState) => selectProfile(state).program,
-  ],
-  (entryDate, expiryDate, registrationDoneDate, program): StayDetails => ({
-    entryDate,
-    expiryDate,
-    registrationDoneDate,
-    program,
-  }),
-);
 
 export const selectShouldOfferReminders = (state: TrackerState): boolean =>
   selectReminderObstacle(state) === 'askable' && !state.reminders.prompted;

@@ -11,12 +11,14 @@ import {remindersSlice} from './reducers/remindersSlice';
 import {storageSlice} from './reducers/storageSlice';
 import {tablesSlice} from './reducers/tablesSlice';
 import {timeSlice} from './reducers/timeSlice';
+import {undoSlice} from './reducers/undoSlice';
 
 export const trackerReducer = combineSlices(
   tablesSlice,
   storageSlice,
   timeSlice,
   remindersSlice,
+  undoSlice,
 );
 
 export type TrackerState = ReturnType<typeof trackerReducer>;

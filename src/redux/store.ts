@@ -1,13 +1,25 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {Language} from '../models/language';
 import {blankTables} from '../models/tables';
 import {createSerialQueue} from '../utils/serialQueue';
-import {changesReminderFacts} from './reducers/remindersSlice';
-import {tablesSlice} from './reducers/tablesSlice';
+import {storageEvents} from './reducers/storageSlice';
+import {isTableEdit} from './reducers/tablesSlice';
 import {readClock} from './reducers/timeSlice';
 import {rebuildReminders} from './reminderTasks';
+import {selectDates} from './selectors';
 import {Services, TrackerDispatch, trackerReducer, TrackerState} from './state';
 import {saveChanges} from './storageTasks';
+
+const reminderInputs = (state: TrackerState): unknown[] => {
+  const {profile, reminderSettings, procedureStates} = state.tables;
+  return [
+    profile,
+    reminderSettings,
+    procedureStates,
+    selectDates(state).moveInDate,
+  ];
+};
 
 export function createTrackerStore(
   device: Pick<Services, 'clock' | 'scheduler'>,
@@ -20,12 +32,25 @@ export function createTrackerStore(
   };
   const listeners = createListenerMiddleware<TrackerState, TrackerDispatch>();
   listeners.startListening({
-    predicate: action => action.type.startsWith(`${tablesSlice.name}/`),
+    predicate: isTableEdit,
     effect: (_, {dispatch}) => dispatch(saveChanges()),
   });
   listeners.startListening({
-    matcher: changesReminderFacts,
-    effect: (_, {dispatch}) => dispatch(rebuildReminders()),
+    predicate: (action, state, before) =>
+      storageEvents.erased.match(action) ||
+      (isTableEdit(action) &&
+        !shallowEqual(reminderInputs(state), reminderInputs(before))),
+    effect: (action, {dispatch, getState, getOriginalState}) =>
+      dispatch(
+        rebuildReminders({
+          afresh:
+            storageEvents.erased.match(action) ||
+            !shallowEqual(
+              selectDates(getState()),
+              selectDates(getOriginalState()),
+            ),
+        }),
+      ),
   });
   return configureStore({
     reducer: trackerReducer,

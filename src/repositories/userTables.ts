@@ -29,7 +29,7 @@ const FORMATS: Record<TableName, RowFormat & {group: TableGroup; id?: string}> =
       id: 'procedureId',
     },
     checklistStates: {
-      group: 'checklist',
+      group: 'stay',
       schema: storedChecklistState,
       id: 'itemId',
     },
@@ -69,6 +69,13 @@ export async function loadTables(
       loaded.damagedText[name] = text ?? '';
     }
   });
+  const {profile} = loaded.tables;
+  if (
+    profile &&
+    ('profile' in loaded.damagedText || 'checklistStates' in loaded.damagedText)
+  ) {
+    profile.datesLost = true;
+  }
   const standIns = termsForOrphans(loaded.tables);
   if (standIns.length > 0) {
     loaded.tables.gpaTerms?.push(...standIns);

@@ -1,102 +1,96 @@
+import {Duty} from '../models/duty';
 import {
-  REMINDER_TYPES,
   ReminderSetting,
   ReminderType,
   ScheduledReminder,
 } from '../models/reminder';
-import {Tables} from '../models/tables';
-import {
-  addDays,
-  CalendarDay,
-  dayAt,
-  instantAt,
-  timeOfDay,
-} from '../utils/calendarDay';
-import {isRegistered} from './completion';
-import {extensionWindowStart, registrationDeadline} from './deadlines';
+import {StayFacts} from '../models/stay';
+import {addDays, daysBetween, instantAt, TimeOfDay} from '../utils/calendarDay';
+import {dutiesOf} from './duties';
+import {DUTY_KINDS, Notice} from './dutyTable';
 
-export type ReminderFacts = Pick<
-  Tables,
-  'profile' | 'reminderSettings' | 'procedureStates'
->;
+export interface ReminderChoices {
+  settings: ReminderSetting[];
+  time: TimeOfDay;
+  /** The system stops an app that goes unused for a few months, and its alarms with it. */
+  checkIns: boolean;
+}
 
-const DAYS_AHEAD: Record<ReminderType, number[]> = {
-  registration: [7, 1],
-  expiry: [90, 30, 7],
-  extensionOpen: [0],
-};
-
-const reminderId = (type: ReminderType, offsetDays: number): string =>
-  `${type}-${offsetDays}`;
-
-export const ALL_REMINDER_IDS = REMINDER_TYPES.flatMap(type =>
-  DAYS_AHEAD[type].map(offsetDays => reminderId(type, offsetDays)),
-);
+const OFFICES_OPEN = '09:00';
+const CHECK_IN_DAYS = [60, 80];
 
 export const isReminderOn = (
   settings: ReminderSetting[],
   type: ReminderType,
 ): boolean => settings.find(setting => setting.type === type)?.enabled ?? true;
 
-function deadlineOf(
-  type: ReminderType,
-  {profile, procedureStates}: ReminderFacts,
-): CalendarDay | null {
-  if (type !== 'registration') {
-    return profile.expiryDate;
-  }
-  return profile.entryDate && !isRegistered(profile, procedureStates)
-    ? registrationDeadline(profile.entryDate)
-    : null;
+function idOf(duty: Duty, {type, day, followUp}: Notice): string {
+  const daysAhead = type === 'extensionOpen' ? 0 : daysBetween(day, duty.actBy);
+  const name = followUp || type === 'otherDeadlines' ? duty.id : type;
+  return `${name}-${daysAhead < 0 ? `after-${-daysAhead}` : daysAhead}`;
 }
 
-function remindersFor(facts: ReminderFacts, zone: string): ScheduledReminder[] {
-  const time = timeOfDay(
-    facts.profile.reminderHour,
-    facts.profile.reminderMinute,
+function remindersOf(
+  duty: Duty,
+  facts: StayFacts,
+  {settings, time}: ReminderChoices,
+): ScheduledReminder[] {
+  const kind = DUTY_KINDS[duty.id];
+  const notices = kind
+    .notices(duty, facts[kind.field] ?? duty.due)
+    .filter(
+      ({type, followUp}) =>
+        isReminderOn(settings, type) &&
+        (!followUp || isReminderOn(settings, 'followUps')),
+    );
+  const inEndGame = notices.some(
+    ({day, followUp}) => followUp && day === duty.goBy,
   );
-  return REMINDER_TYPES.flatMap(type => {
-    const deadline = deadlineOf(type, facts);
-    if (!deadline || !isReminderOn(facts.reminderSettings, type)) {
-      return [];
-    }
-    const dayZero =
-      type === 'extensionOpen' ? extensionWindowStart(deadline) : deadline;
-    return DAYS_AHEAD[type].map((offsetDays): ScheduledReminder => ({
-      id: reminderId(type, offsetDays),
-      type,
-      offsetDays,
-      fireAt: instantAt(
-        addDays(dayZero, -offsetDays),
-        time,
-        zone,
-      ).toISOString(),
-      procedureId: type === 'registration' ? 'registration' : 'extension',
-      deadline,
-    }));
-  }).sort((a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt));
+  return notices
+    .filter(
+      (notice, index) =>
+        notices.findIndex(({day}) => day === notice.day) === index,
+    )
+    .map(notice => {
+      const {type, day} = notice;
+      const early = inEndGame && day === duty.goBy && time > OFFICES_OPEN;
+      return {
+        id: idOf(duty, notice),
+        type,
+        day,
+        fireAt: instantAt(
+          day,
+          early ? OFFICES_OPEN : time,
+          facts.zone,
+        ).toISOString(),
+        duty: {...duty, step: kind.stepOn(day, duty, facts)},
+      };
+    });
 }
 
-interface ReminderPlan {
-  /** Earliest first. */
-  toCome: ScheduledReminder[];
-  /** Those whose time has come today, so that their count of days is still true. */
-  dueToday: ScheduledReminder[];
-}
-
+/** Every reminder of the open duties, past ones too, earliest first. At most one a duty a day. */
 export function planReminders(
-  facts: ReminderFacts,
-  now: Date,
-  zone: string,
-): ReminderPlan {
-  const reminders = remindersFor(facts, zone);
-  const today = dayAt(now, zone);
-  const isToCome = ({fireAt}: ScheduledReminder): boolean =>
-    Date.parse(fireAt) > now.getTime();
-  return {
-    toCome: reminders.filter(isToCome),
-    dueToday: reminders.filter(
-      reminder => !isToCome(reminder) && dayAt(reminder.fireAt, zone) === today,
-    ),
-  };
+  facts: StayFacts,
+  choices: ReminderChoices,
+): ScheduledReminder[] {
+  const reminders = dutiesOf(facts).flatMap(duty =>
+    remindersOf(duty, facts, choices),
+  );
+  const checkIns = CHECK_IN_DAYS.map((count): ScheduledReminder => {
+    const day = addDays(facts.today, count);
+    return {
+      id: `checkIn-${count}`,
+      type: 'followUps',
+      day,
+      fireAt: instantAt(day, choices.time, facts.zone).toISOString(),
+    };
+  }).filter(
+    ({day}) =>
+      choices.checkIns &&
+      isReminderOn(choices.settings, 'followUps') &&
+      reminders.some(later => later.day > day),
+  );
+  return [...reminders, ...checkIns].sort(
+    (a, b) => Date.parse(a.fireAt) - Date.parse(b.fireAt),
+  );
 }

@@ -18,3 +18,9 @@ export function spellDay(day: CalendarDay, language: Language): string {
   const [format, weekdays] = SPOKEN_FORMATS[language];
   return formatDay(day, format, weekdays.split(','));
 }
+
+/** Chinese and Japanese put no space after a full stop. */
+export const joinSentences = (
+  sentences: string[],
+  language: Language,
+): string => sentences.join(/^(zh|ja)/.test(language) ? '' : ' ');

@@ -1,4 +1,4 @@
-import {StayDetails} from '../models/profile';
+import {StayDates} from '../models/stay';
 import {WorkRulebook} from '../models/workRule';
 import {addMonths, CalendarDay} from '../utils/calendarDay';
 import {isInSituation, Worker} from './workHours';
@@ -6,8 +6,6 @@ import {isInSituation, Worker} from './workHours';
 export type WorkBan =
   | {reason: 'expired' | 'lowAttendance' | 'lowGrades' | 'pastRegularPeriod'}
   | {reason: 'waiting'; through: CalendarDay};
-
-export type StayDates = Pick<StayDetails, 'entryDate' | 'expiryDate'>;
 
 const BARRING_SITUATIONS = [
   'lowAttendance',

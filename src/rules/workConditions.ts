@@ -1,5 +1,5 @@
+import {StayDates} from '../models/stay';
 import {ConditionId} from '../models/workRule';
-import {StayDates} from './workBans';
 import {Allowance, isInSituation, isSharedTotal, Worker} from './workHours';
 
 function programConditions(

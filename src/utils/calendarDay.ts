@@ -7,6 +7,7 @@ export type CalendarDay = string;
 /** `HH:mm`. */
 export type TimeOfDay = string;
 
+const DAY_MS = 86_400_000;
 const DAY_FORMAT = 'YYYY-MM-DD';
 const TIME_FORMAT = 'HH:mm';
 
@@ -23,17 +24,22 @@ export const isInstant = (text: string): boolean =>
   moment.utc(text, moment.ISO_8601, true).isValid();
 
 export const addDays = (day: CalendarDay, days: number): CalendarDay =>
-  onCalendar(day).add(days, 'days').format(DAY_FORMAT);
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** Lands on the month's last day when the day does not exist in it. */
 export const addMonths = (day: CalendarDay, months: number): CalendarDay =>
   onCalendar(day).add(months, 'months').format(DAY_FORMAT);
 
 export const daysBetween = (from: CalendarDay, to: CalendarDay): number =>
-  onCalendar(to).diff(onCalendar(from), 'days');
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const earlierOf = (
+  day: CalendarDay,
+  other: CalendarDay | null,
+): CalendarDay => (other && other < day ? other : day);
 
 export const isWeekend = (day: CalendarDay): boolean =>
-  onCalendar(day).isoWeekday() >= 6;
+  new Date(day).getUTCDay() % 6 === 0;
 
 export const dayAt = (instant: Date | string, zone: string): CalendarDay =>
   zoned.tz(new Date(instant), zone).format(DAY_FORMAT);

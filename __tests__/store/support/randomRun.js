@@ -1,9 +1,10 @@
-import {LANGUAGES} from '../../../src/models/language';
+import {DATE_FIELDS} from '../../../src/models/stay';
+import {blankTables} from '../../../src/models/tables';
 import {
+  addCourse,
+  addTerm,
   clearAllData,
   editProfile,
-  markProcedure,
-  tickItem,
 } from '../../../src/redux/editTasks';
 import {
   minutePassed,
@@ -12,9 +13,11 @@ import {
 } from '../../../src/redux/lifecycle';
 import {tableEdits} from '../../../src/redux/reducers/tablesSlice';
 import {askForReminders} from '../../../src/redux/reminderTasks';
+import {selectDates} from '../../../src/redux/selectors';
+import {editStay, markProcedure} from '../../../src/redux/stayTasks';
 import {whenSaved} from '../../../src/redux/storageTasks';
-import {bundledChecklist} from '../../../src/repositories/content';
-import {phone, resetPhone} from '../../support/fakePhone';
+import {dayIn, stepDays} from '../../rules/wallCalendar';
+import {deliverDue, phone, resetPhone} from '../../support/fakePhone';
 import {createDice} from './dice';
 import {
   createClock,
@@ -24,79 +27,56 @@ import {
   settle,
   storedTable,
 } from './launch';
-import {
-  blankFacts,
-  changeItem,
-  changeProfile,
-  changeTick,
-  DAY,
-  dayInSeoul,
-  FACTS_OF,
-  nextMidnight,
-  shift,
-} from './stayModel';
 
 const PERMISSIONS = {
   granted: {status: 'granted', granted: true, canAskAgain: true},
   askable: {status: 'undetermined', granted: false, canAskAgain: true},
   denied: {status: 'denied', granted: false, canAskAgain: false},
 };
-export const TABLES = Object.keys(FACTS_OF);
 const STORAGE_CALLS = ['read', 'write', 'list', 'remove'];
-const STEPS = {
-  edit: 10,
-  permission: 1,
-  prompt: 1,
-  midnight: 3,
-  restart: 2,
-  crash: 1,
-  retry: 2,
-  clearAll: 1,
-};
-const WEIGHTED_STEPS = Object.entries(STEPS).flatMap(([name, weight]) =>
-  Array(weight).fill(name),
-);
+const BLANK = blankTables(DEVICE_LANGUAGE);
 
-const copy = value => JSON.parse(JSON.stringify(value));
+export const TABLES = Object.keys(BLANK);
 
-export function storedFacts(name) {
-  const table = storedTable(name);
-  return table ? FACTS_OF[name](table) : blankFacts(DEVICE_LANGUAGE)[name];
-}
+export const storedOrBlank = name => storedTable(name) ?? BLANK[name];
 
-/** Puts the real store and the model through the same random steps, on an unreliable phone. */
+/** Puts the real store through random steps, on an unreliable phone. */
 export class RandomRun {
-  log = [];
   clock = createClock();
-  facts = blankFacts(DEVICE_LANGUAGE);
-  /** For each table, its last acknowledged facts and all that it has held since. */
-  mayBeStored = Object.fromEntries(
-    TABLES.map(name => [name, [storedFacts(name)]]),
-  );
+  /** For each table, its last acknowledged value and all that it has held since. */
+  mayBeStored = Object.fromEntries(TABLES.map(name => [name, [BLANK[name]]]));
   /** After clear-all the language stays on screen, but is stored only with the next profile. */
-  profileErased = false;
+  erasedProfile = null;
   permissionNow = 'granted';
   failing = {storage: 0, scheduling: 0};
+  dice = createDice(0);
   poweredOff = false;
   /** What was pending when the stay last failed to load. */
   pendingAtLaunch = null;
 
-  static async start(seed) {
+  static async start() {
     resetPhone();
     const run = new RandomRun();
-    run.dice = createDice(seed);
+    run.clock.zone = () => phone.zone;
     phone.beforeCall = operation => run.interfere(operation);
     await run.restart();
     return run;
   }
 
   get today() {
-    return dayInSeoul(this.clock.time);
+    return dayIn(this.clock.time, phone.zone);
+  }
+
+  get tables() {
+    return this.store.getState().tables;
   }
 
   isOpen(table) {
-    const group = table === 'checklistStates' ? 'checklist' : 'stay';
-    return this.store?.getState().storage.groups[group] === 'ready';
+    return (
+      this.store.getState().storage.groups[
+        table.startsWith('gpa') ? 'gpa' : 'stay'
+      ] === 'ready'
+    );
   }
 
   async interfere(operation) {
@@ -112,43 +92,46 @@ export class RandomRun {
     }
   }
 
-  async step() {
-    const rate = () => this.dice.pick([0, 0, 0, 0, 0.2, 0.5, 1]);
-    this.failing = {storage: rate(), scheduling: rate()};
-    const name = this.dice.pick(WEIGHTED_STEPS);
-    this.log.push([name, this.failing]);
-    await this[name]();
+  async step({action, failing, luck}) {
+    Object.assign(this, {failing, dice: createDice(luck)});
+    await this[action.name](action);
     await settle(this.store);
     // The app's own way back from failed scheduling.
     this.store.dispatch(minutePassed());
     await settle(this.store);
     if (await this.store.dispatch(whenSaved())) {
       for (const table of TABLES.filter(each => this.isOpen(each))) {
-        this.mayBeStored[table] = [this.toStore(table)];
+        this.mayBeStored[table] = this.asStored(table);
       }
     }
   }
 
-  toStore(table) {
-    return table === 'profile' && this.profileErased
-      ? blankFacts(DEVICE_LANGUAGE).profile
-      : copy(this.facts[table]);
+  asStored(table) {
+    const value = this.tables[table];
+    if (value === this.erasedProfile) {
+      return [BLANK.profile, value];
+    }
+    // A stand-in for a lost term is stored only with the next change of terms.
+    return value === this.loaded[table]
+      ? [storedOrBlank(table), value]
+      : [value];
   }
 
   noteUnsaved() {
     for (const table of TABLES.filter(each => this.isOpen(each))) {
-      this.mayBeStored[table].push(this.toStore(table));
+      this.mayBeStored[table].push(...this.asStored(table));
     }
   }
 
   /** A few edits in quick succession, leaving their writes under way. */
-  async edit() {
+  async edit({edits}) {
     // The screens offer Retry in place of what has not loaded.
-    if (!this.isOpen('profile')) {
-      return;
-    }
-    for (let left = this.dice.between(1, 3); left > 0; left--) {
-      this.store.dispatch(this.randomEdit());
+    for (const edit of edits.filter(
+      ({name}) =>
+        this.isOpen('profile') &&
+        (!/Course|Term/.test(name) || this.isOpen('gpaTerms')),
+    )) {
+      this.apply(edit);
       this.noteUnsaved();
       for (let wait = this.dice.between(0, 40); wait > 0; wait--) {
         await null;
@@ -156,118 +139,99 @@ export class RandomRun {
     }
   }
 
-  randomEdit() {
-    const {dice, facts, today} = this;
-    const day = (low, high) =>
-      dice.chance(0.15) ? null : shift(today, dice.between(low, high));
-    const profile = changes => {
-      this.log.push(changes);
-      this.profileErased = false;
-      changeProfile(facts, changes);
-      return editProfile(changes);
-    };
-    const edits = [
-      () => profile({entryDate: day(-95, 5), expiryDate: day(-5, 200)}),
-      () => profile({entryDate: day(-92, -80)}),
-      () => profile({expiryDate: day(0, 130)}),
-      () => profile({registrationDoneDate: dice.chance(0.5) ? null : today}),
-      () => profile({language: dice.pick(LANGUAGES)}),
-      () =>
-        profile({
-          reminderHour: dice.pick([0, 9, 12, 23]),
-          reminderMinute: dice.pick([0, 59]),
-        }),
-      () => {
-        const setting = {
-          type: dice.pick(['registration', 'expiry', 'extensionOpen']),
-          enabled: dice.chance(0.6),
-        };
-        this.log.push(setting);
-        facts.reminderSettings[setting.type] = setting.enabled;
-        return tableEdits.reminderSwitched(setting);
-      },
-      () => {
-        const id = dice.pick(['registration', 'extension', 'address-report']);
-        const done = dice.chance(0.6);
-        this.log.push({id, done});
-        changeTick(facts, id, done, today);
-        return markProcedure(id, done);
-      },
-    ];
-    const checklistEdits = [
-      () => {
-        const item = dice.pick(bundledChecklist());
-        const checked = dice.chance(0.6);
-        this.log.push({item: item.id, checked});
-        if (item.procedureId) {
-          changeTick(facts, item.procedureId, checked, today);
-        } else {
-          changeItem(facts, item.id, {checked});
-        }
-        return tickItem(item, checked);
-      },
-      () => {
-        const changes = dice.pick([{moveInDate: day(-3, 0)}, {note: today}]);
-        this.log.push(changes);
-        changeItem(facts, 'report-address', changes);
-        return tableEdits.checklistEdited({
-          itemId: 'report-address',
-          ...changes,
-        });
-      },
-    ];
-    return dice.pick(
-      this.isOpen('checklistStates') ? [...edits, ...checklistEdits] : edits,
-    )();
+  /** Makes one edit, and checks that it shows at once. */
+  apply({name, ...edit}) {
+    const {dispatch, getState} = this.store;
+    const [course] = this.tables.gpaCourses;
+    const [term] = this.tables.gpaTerms;
+    const dates = {...selectDates(getState())};
+    if (name === 'date') {
+      dates[edit.field] =
+        edit.days === null ? null : stepDays(this.today, edit.days);
+      dispatch(editStay({[edit.field]: dates[edit.field]}));
+    } else if (name === 'profile') {
+      dispatch(editProfile({[edit.field]: edit.value}));
+      expect(this.tables.profile[edit.field]).toBe(edit.value);
+    } else if (name === 'switch') {
+      dispatch(tableEdits.reminderSwitched(edit));
+      expect(this.tables.reminderSettings).toContainEqual(edit);
+    } else if (name === 'mark') {
+      dispatch(markProcedure(edit.id, edit.done));
+      expect(this.tables.procedureStates).toContainEqual(
+        expect.objectContaining({procedureId: edit.id, done: edit.done}),
+      );
+      delete dates[
+        {registration: 'registrationDoneDate', 'work-permit': 'permitEndDate'}[
+          edit.id
+        ]
+      ];
+    } else if (name === 'note') {
+      dispatch(tableEdits.checklistEdited(edit));
+      expect(this.tables.checklistStates).toContainEqual(
+        expect.objectContaining(edit),
+      );
+    } else if (name === 'addCourse') {
+      const termId = term?.id ?? dispatch(addTerm('Spring'));
+      this.noteUnsaved();
+      dispatch(addCourse(termId));
+      expect(this.tables.gpaCourses.at(-1).termId).toBe(termId);
+    } else if (name === 'deleteTerm' && term) {
+      dispatch(tableEdits.termDeleted(term.id));
+      expect(this.tables.gpaCourses.map(({termId}) => termId)).not.toContain(
+        term.id,
+      );
+    } else if (name === 'renameCourse' && course) {
+      dispatch(tableEdits.courseEdited({id: course.id, name: edit.to}));
+      expect(this.tables.gpaCourses[0].name).toBe(edit.to);
+    } else if (name === 'deleteCourse' && course) {
+      dispatch(tableEdits.courseDeleted(course.id));
+      expect(this.tables.gpaCourses).not.toContain(course);
+    }
+    expect(selectDates(getState())).toMatchObject(dates);
   }
 
-  permission() {
-    this.permissionNow = this.dice.pick([
-      'granted',
-      'granted',
-      'askable',
-      'denied',
-    ]);
-    phone.permission = PERMISSIONS[this.permissionNow];
+  permission({to}) {
+    this.permissionNow = to;
+    phone.permission = PERMISSIONS[to];
     this.store.dispatch(returnedToApp());
   }
 
-  async prompt() {
-    if (this.permissionNow !== 'askable') {
-      return;
-    }
-    const answer = this.dice.pick(['granted', 'granted', 'denied']);
-    phone.promptAnswer = PERMISSIONS[answer];
-    await this.store.dispatch(askForReminders());
-    if (phone.permission === phone.promptAnswer) {
-      this.permissionNow = answer;
+  async prompt({answer}) {
+    if (this.permissionNow === 'askable') {
+      phone.promptAnswer = PERMISSIONS[answer];
+      await this.store.dispatch(askForReminders());
+      if (phone.permission === phone.promptAnswer) {
+        this.permissionNow = answer;
+      }
     }
   }
 
-  midnight() {
-    this.clock.time =
-      nextMidnight(this.clock.time) + this.dice.pick([0, 0, 0, 6, 40]) * DAY;
-    for (const [id, request] of phone.pending) {
-      if (request.trigger.date <= this.clock.time) {
-        phone.pending.delete(id);
-        this.pendingAtLaunch?.delete(id);
-        phone.delivered.push(id);
-      }
-    }
-    this.store.dispatch(this.dice.pick([minutePassed, returnedToApp])());
+  later({hours, returns}) {
+    this.clock.time += hours * 3_600_000;
+    deliverDue(this.clock.time);
+    this.pendingAtLaunch = new Map(
+      [...this.pendingAtLaunch].filter(
+        ([, {trigger}]) => trigger.date > this.clock.time,
+      ),
+    );
+    this.store.dispatch(returns ? returnedToApp() : minutePassed());
+  }
+
+  fly({zone, hours}) {
+    phone.zone = zone;
+    this.later({hours, returns: true});
   }
 
   async restart() {
     this.pendingAtLaunch = new Map(phone.pending);
-    this.facts = blankFacts(DEVICE_LANGUAGE);
-    this.profileErased = false;
+    this.loaded = {};
     this.store = await launch({clock: this.clock});
-    this.adoptStored(TABLES);
+    this.checkLoaded(TABLES);
   }
 
   /** The app dies with writes and a rebuild under way. */
-  async crash() {
-    await this.edit();
+  async crash(action) {
+    await this.edit(action);
     this.poweredOff = true;
     await nextTurn();
     this.poweredOff = false;
@@ -277,27 +241,35 @@ export class RandomRun {
   async retry() {
     const closed = TABLES.filter(table => !this.isOpen(table));
     await this.store.dispatch(openStoredData());
-    this.adoptStored(closed);
+    this.checkLoaded(closed);
   }
 
-  /** An unacknowledged edit may have been stored or not, so the model takes whichever it was. */
-  adoptStored(tables) {
+  /** An unacknowledged edit may have been stored or not, but what opens is what was stored. */
+  checkLoaded(tables) {
     for (const table of tables.filter(each => this.isOpen(each))) {
-      this.facts[table] = storedFacts(table);
-      expect(this.mayBeStored[table]).toContainEqual(this.facts[table]);
+      const stored = storedOrBlank(table);
+      this.loaded[table] = this.tables[table];
+      expect(this.mayBeStored[table]).toContainEqual(stored);
+      expect(
+        table === 'gpaTerms'
+          ? this.tables[table].slice(0, stored.length)
+          : this.tables[table],
+      ).toEqual(stored);
     }
   }
 
-  async clearAll() {
+  async clearAll(action) {
     if (!this.isOpen('profile')) {
       return;
     }
-    await this.edit();
-    this.profileErased = await this.store.dispatch(clearAllData());
-    if (this.profileErased) {
-      this.facts = blankFacts(this.facts.profile.language);
+    await this.edit(action);
+    if (await this.store.dispatch(clearAllData())) {
+      this.erasedProfile = this.tables.profile;
       await settle(this.store);
       expect(phone.storage.size).toBe(0);
+      expect(
+        DATE_FIELDS.filter(field => selectDates(this.store.getState())[field]),
+      ).toEqual([]);
     }
     this.noteUnsaved();
   }

@@ -1,4 +1,5 @@
-import {editProfile, markProcedure} from '../../../src/redux/editTasks';
+import {editProfile} from '../../../src/redux/editTasks';
+import {markProcedure} from '../../../src/redux/stayTasks';
 import {tableEdits} from '../../../src/redux/reducers/tablesSlice';
 import {phone} from '../../support/fakePhone';
 
@@ -9,20 +10,25 @@ export const SAMPLE = {
     entryDate: '2027-03-01',
     expiryDate: '2028-02-29',
     registrationDoneDate: null,
+    studiesEndDate: null,
+    changeDate: null,
+    permitEndDate: null,
     program: 'bachelor',
     language: 'vi',
     reminderHour: 18,
     reminderMinute: 45,
     onboarded: true,
+    datesLost: false,
+    pauseAdviceRead: false,
     updatedAt: AT,
   },
   reminderSettings: [
     {type: 'extensionOpen', enabled: false},
-    {type: 'expiry', enabled: true},
+    {type: 'followUps', enabled: false},
   ],
   procedureStates: [
-    {procedureId: 'work-permit', done: true, doneAt: AT},
-    {procedureId: 'address-report', done: true, doneAt: AT},
+    {procedureId: 'work-permit', done: true, doneAt: AT, forDate: null},
+    {procedureId: 'address-report', done: true, doneAt: AT, forDate: null},
   ],
   checklistStates: [
     {

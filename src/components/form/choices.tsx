@@ -24,7 +24,7 @@ interface Props<Value> {
   look?: 'segments' | 'grid' | 'tabs';
 }
 
-export function Choices<Value extends string | number>({
+export function Choices<Value extends string | number | boolean>({
   label,
   hint,
   choices,
@@ -52,7 +52,7 @@ export function Choices<Value extends string | number>({
           const chosen = choice.value === value;
           return (
             <Tappable
-              key={choice.value}
+              key={String(choice.value)}
               testID={choice.testID}
               {...(tabs
                 ? {role: 'tab', 'aria-selected': chosen}

@@ -1,36 +1,24 @@
-import {createSlice, isAnyOf, PayloadAction} from '@reduxjs/toolkit';
-import {ReminderPermission, ScheduledReminder} from '../../models/reminder';
-import {storageEvents} from './storageSlice';
-import {tableEdits} from './tablesSlice';
+import {createSlice, PayloadAction} from '@reduxjs/toolkit';
+import {HeldReminder, ReminderPermission} from '../../models/reminder';
 
 interface RebuildOutcome {
   /** Null until the system has answered. */
   permission: ReminderPermission | null;
-  scheduled: ScheduledReminder[];
+  pending: HeldReminder[];
   incomplete: boolean;
 }
 
 interface RemindersState extends RebuildOutcome {
   /** Android reports a first refusal exactly as it reports "never asked". */
   prompted: boolean;
-  /** The profile came up damaged, so pending reminders may know dates that it has lost. */
-  sparePending: boolean;
 }
 
 const initialState: RemindersState = {
   permission: null,
-  scheduled: [],
+  pending: [],
   incomplete: false,
   prompted: false,
-  sparePending: false,
 };
-
-export const changesReminderFacts = isAnyOf(
-  tableEdits.profileEdited,
-  tableEdits.reminderSwitched,
-  tableEdits.procedureMarked,
-  storageEvents.erased,
-);
 
 export const remindersSlice = createSlice({
   name: 'reminders',
@@ -44,14 +32,6 @@ export const remindersSlice = createSlice({
       state.prompted = true;
     },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(storageEvents.loaded, (state, {payload}) => {
-        state.sparePending ||= payload.damagedText.profile !== undefined;
-      })
-      .addMatcher(changesReminderFacts, state => {
-        state.sparePending = false;
-      }),
 });
 
 export const reminderEvents = remindersSlice.actions;

@@ -15,7 +15,7 @@ interface StorageState {
 }
 
 const initialState: StorageState = {
-  groups: {stay: 'loading', checklist: 'loading', gpa: 'loading'},
+  groups: {stay: 'loading', gpa: 'loading'},
   saved: {},
   damagedText: {},
   damageNotice: false,
@@ -59,7 +59,7 @@ export const storageSlice = createSlice({
     },
     erased: (state, {payload}: PayloadAction<Tables>): StorageState => ({
       ...initialState,
-      groups: {stay: 'ready', checklist: 'ready', gpa: 'ready'},
+      groups: {stay: 'ready', gpa: 'ready'},
       saved: payload,
       erasures: state.erasures + 1,
     }),

@@ -1,5 +1,14 @@
-import {createSlice, original, PayloadAction} from '@reduxjs/toolkit';
-import {ChecklistState, UNTOUCHED_ITEM} from '../../models/checklist';
+import {
+  createSlice,
+  original,
+  PayloadAction,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import {
+  ADDRESS_ITEM_ID,
+  ChecklistState,
+  UNTOUCHED_ITEM,
+} from '../../models/checklist';
 import {
   COURSE_LIMIT,
   GpaCourse,
@@ -7,24 +16,15 @@ import {
   storedCourse,
   TERM_LIMIT,
 } from '../../models/gpa';
-import {ProcedureId} from '../../models/procedure';
 import {Profile} from '../../models/profile';
 import {ReminderSetting} from '../../models/reminder';
+import {DATE_FIELDS, StayChange} from '../../models/stay';
 import {blankTables, Tables} from '../../models/tables';
-import {ticksOutdatedBy} from '../../rules/completion';
 import {storageEvents} from './storageSlice';
 
 type Patch<Row, Id extends keyof Row> = PayloadAction<
   Pick<Row, Id> & Partial<Row>
 >;
-
-function untick(tables: Tables, id: ProcedureId): void {
-  const tick = tables.procedureStates.find(state => state.procedureId === id);
-  if (tick) {
-    tick.done = false;
-    tick.doneAt = null;
-  }
-}
 
 /** Searching a draft wraps each row in a proxy, which is slow with hundreds of courses. */
 const unwrapped = <Row>(rows: Row[]): Row[] => original<unknown>(rows) as Row[];
@@ -54,46 +54,49 @@ function putRow<Row extends object>(
   }
 }
 
+const putItem = (
+  tables: Tables,
+  patch: Patch<ChecklistState, 'itemId'>['payload'],
+): void =>
+  putRow(tables.checklistStates, 'itemId', patch, {
+    ...UNTOUCHED_ITEM,
+    ...patch,
+  });
+
 export const tablesSlice = createSlice({
   name: 'tables',
   initialState: blankTables('en'),
   reducers: {
     profileEdited(tables, {payload}: Patch<Profile, 'updatedAt'>) {
-      const edited = {...tables.profile, ...payload};
-      ticksOutdatedBy(tables.profile, edited).forEach(id => untick(tables, id));
-      tables.profile = edited;
+      Object.assign(tables.profile, payload);
     },
+    stayChanged(
+      tables,
+      {payload: {details, ticks, at}}: PayloadAction<StayChange & {at: string}>,
+    ) {
+      const {moveInDate, ...inProfile} = details;
+      ticks.forEach(row =>
+        putRow(tables.procedureStates, 'procedureId', row, row),
+      );
+      if (moveInDate !== undefined) {
+        putItem(tables, {itemId: ADDRESS_ITEM_ID, moveInDate});
+      }
+      if (Object.keys(inProfile).length > 0) {
+        Object.assign(tables.profile, inProfile, {updatedAt: at});
+      }
+      if (DATE_FIELDS.some(field => field in details)) {
+        tables.profile.datesLost = false;
+      }
+    },
+    restored: (_, {payload}: PayloadAction<Tables>) => payload,
     reminderSwitched(tables, {payload}: PayloadAction<ReminderSetting>) {
       putRow(tables.reminderSettings, 'type', payload, payload);
     },
-    procedureMarked(
+    checklistEdited(
       tables,
-      {
-        payload: {id, done, at},
-      }: PayloadAction<{id: ProcedureId; done: boolean; at: string}>,
+      {payload}: Patch<Omit<ChecklistState, 'moveInDate'>, 'itemId'>,
     ) {
-      const tick = {procedureId: id, done, doneAt: done ? at : null};
-      putRow(tables.procedureStates, 'procedureId', tick, tick);
-      if (
-        id === 'registration' &&
-        !done &&
-        tables.profile.registrationDoneDate
-      ) {
-        tables.profile.registrationDoneDate = null;
-        tables.profile.updatedAt = at;
-      }
-    },
-    checklistEdited(tables, {payload}: Patch<ChecklistState, 'itemId'>) {
-      const row = tables.checklistStates.find(
-        ({itemId}) => itemId === payload.itemId,
-      );
-      if (payload.moveInDate && payload.moveInDate !== row?.moveInDate) {
-        untick(tables, 'address-report');
-      }
-      putRow(tables.checklistStates, 'itemId', payload, {
-        ...UNTOUCHED_ITEM,
-        ...payload,
-      });
+      putItem(tables, payload);
     },
     termAdded(tables, {payload}: PayloadAction<GpaTerm>) {
       if (tables.gpaTerms.length < TERM_LIMIT) {
@@ -145,3 +148,6 @@ export const tablesSlice = createSlice({
 });
 
 export const tableEdits = tablesSlice.actions;
+
+export const isTableEdit = ({type}: UnknownAction): boolean =>
+  type.startsWith(`${tablesSlice.name}/`);

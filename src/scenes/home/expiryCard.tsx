@@ -1,28 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Banner} from '../../components/banner';
-import {Button} from '../../components/button';
-import {CallButton} from '../../components/callButton';
+import {View} from 'react-native';
 import {RowsCard} from '../../components/card';
-import {WeekendWarning} from '../../components/dueLine';
 import {MenuRow} from '../../components/menuRow';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {IMMIGRATION_LINE} from '../../models/contact';
+import {Duty} from '../../models/duty';
 import {useTracker} from '../../redux/hooks';
-import {selectToday} from '../../redux/selectors';
-import {Countdown, stayStatus} from '../../rules/deadlines';
+import {selectDuties, selectStayFacts} from '../../redux/selectors';
+import {stayStatus} from '../../rules/deadlines';
+import {tickOf} from '../../rules/ticks';
 import {layout} from '../../styles/layout';
 import {Accent} from '../../styles/palette';
 import {useTheme} from '../../styles/theme';
+import {DutyActions, isApplied, StepText} from '../duties/nextStep';
 import {Ring} from './ring';
 import {STATUS_LOOKS, StatusChip} from './statusChip';
 import {Timeline} from './timeline';
 
 const FULL_RING_DAYS = 365;
-// Below this width the status no longer fits beside the ring.
-const NARROWEST_ROW = 350;
 
 function DaysRing({
   daysLeft,
@@ -56,62 +52,55 @@ function DaysRing({
   );
 }
 
-export function ExpiryCard({countdown}: {countdown: Countdown}): ReactElement {
+export function ExpiryCard({duty}: {duty: Duty}): ReactElement {
   const {t, spell} = useWording();
   const {largeText} = useTheme();
-  const stacked = useWindowDimensions().width < NARROWEST_ROW || largeText;
-  const navigation = useNavigation();
-  const today = useTracker(selectToday);
-  const status = stayStatus(countdown.date, today);
+  const {navigate} = useNavigation();
+  const facts = useTracker(selectStayFacts);
+  const studiesEnded = useTracker(state =>
+    selectDuties(state).some(({step}) => step === 'studiesEnded'),
+  );
+  const byDates = stayStatus(duty.due, facts.today);
+  // The stay can then end early, whatever the card says.
+  const status = studiesEnded && !duty.pressing ? 'studiesEnded' : byDates;
+  const {accent} = STATUS_LOOKS[status];
+  const appliedOn = isApplied(duty) && tickOf(facts, 'extension')?.day;
   return (
-    <RowsCard>
+    <RowsCard testID="duty-extension">
       <View style={layout.cardBody}>
-        <View style={stacked ? layout.centered : layout.row}>
-          <DaysRing
-            daysLeft={countdown.daysLeft}
-            accent={STATUS_LOOKS[status].accent}
-          />
-          <View style={[styles.facts, stacked ? layout.column : layout.fill]}>
-            <StatusChip status={status} />
-            <View>
-              <Txt variant="caption" ink="muted">
-                {t('home.permittedUntil')}
+        <StatusChip status={status} />
+        <View style={largeText ? layout.centered : layout.row}>
+          <DaysRing daysLeft={duty.daysLeft} accent={accent} />
+          <View style={largeText ? layout.column : layout.fill}>
+            <Txt variant="caption" ink="muted">
+              {t('home.permittedUntil')}
+            </Txt>
+            <Txt testID="expiry-day" variant="row">
+              {spell(duty.due)}
+            </Txt>
+            {appliedOn && (
+              <Txt variant="label" ink="blue">
+                {t('procedures.appliedOn', {date: spell(appliedOn)})}
               </Txt>
-              <Txt testID="expiry-day" variant="label">
-                {spell(countdown.date)}
-              </Txt>
-            </View>
+            )}
           </View>
         </View>
-        <WeekendWarning countdown={countdown} />
-        {status === 'expired' ? (
-          <>
-            <Banner
-              accent="urgent"
-              icon="alert-octagon"
-              text={t('home.expiredAdvice')}
-            />
-            <CallButton prominent number={IMMIGRATION_LINE} />
-            <Button
-              kind="secondary"
-              label={t('home.enterNewExpiry')}
-              onPress={() => navigation.navigate('Stay')}
-            />
-          </>
-        ) : (
-          <Timeline today={today} expiry={countdown.date} />
+        {(duty.pressing || isApplied(duty)) && <StepText duty={duty} />}
+        <DutyActions duty={duty} />
+        {status !== 'expired' && (
+          <Timeline today={facts.today} expiry={duty.due} accent={accent} />
         )}
       </View>
       <MenuRow
         testID="open-extension"
         icon="calendar-clock"
-        title={t(`home.extensionLink.${status}`)}
-        onPress={() => navigation.navigate('Procedure', {id: 'extension'})}
+        title={t(
+          duty.step === 'prepare' && !studiesEnded
+            ? 'home.prepareDocuments'
+            : 'home.howToExtend',
+        )}
+        onPress={() => navigate('Procedure', {id: 'extension'})}
       />
     </RowsCard>
   );
 }
-
-const styles = StyleSheet.create({
-  facts: {gap: 8},
-});

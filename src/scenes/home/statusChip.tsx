@@ -7,17 +7,20 @@ import {useWording} from '../../components/wording';
 import {StayStatus} from '../../rules/deadlines';
 import {Accent} from '../../styles/palette';
 
+type ShownStatus = StayStatus | 'studiesEnded';
+
 export const STATUS_LOOKS: Record<
-  StayStatus,
+  ShownStatus,
   {accent: Accent; icon: IconName}
 > = {
   ok: {accent: 'ok', icon: 'check-circle'},
   prepare: {accent: 'prepare', icon: 'clock-alert-outline'},
   urgent: {accent: 'urgent', icon: 'alert'},
+  studiesEnded: {accent: 'urgent', icon: 'school-outline'},
   expired: {accent: 'urgent', icon: 'alert-octagon'},
 };
 
-export function StatusChip({status}: {status: StayStatus}): ReactElement {
+export function StatusChip({status}: {status: ShownStatus}): ReactElement {
   const {t} = useWording();
   const {accent, icon} = STATUS_LOOKS[status];
   return (

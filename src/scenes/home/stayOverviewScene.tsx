@@ -7,19 +7,15 @@ import {Icon} from '../../components/icon';
 import {MenuRow} from '../../components/menuRow';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
+import {Duty} from '../../models/duty';
 import {useTracker} from '../../redux/hooks';
-import {
-  selectCountdown,
-  selectHasDates,
-  selectProcedureDone,
-} from '../../redux/selectors';
-import {isPressing} from '../../rules/deadlines';
+import {selectDates, selectDuties, selectHasDates} from '../../redux/selectors';
 import {layout} from '../../styles/layout';
+import {ReminderBanner} from '../settings/reminderBanner';
 import {Page} from '../shell/page';
+import {DutyCard} from './dutyCard';
 import {ExpiryCard} from './expiryCard';
 import {NextReminder} from './nextReminder';
-import {RegistrationCard} from './registrationCard';
-import {ReminderBanner} from './reminderBanner';
 
 function EmptyStay({onAdd}: {onAdd: () => void}): ReactElement {
   const {t} = useWording();
@@ -58,45 +54,33 @@ function MissingDate({
   );
 }
 
-function Deadlines({onEdit}: {onEdit: () => void}): ReactElement {
-  const expiry = useTracker(state => selectCountdown(state, 'expiryWindow'));
-  const registration = useTracker(state =>
-    selectCountdown(state, 'entryPlus90'),
-  );
-  const registered = useTracker(state =>
-    selectProcedureDone(state, 'registration'),
-  );
-  const registrationCard = registration && !registered && (
-    <RegistrationCard
-      countdown={registration}
-      stayEndsFirst={
-        expiry && expiry.date <= registration.date ? expiry.date : null
-      }
-    />
-  );
-  // A green ring must not lead while registration is about to be missed.
-  const registrationLeads =
-    registration !== null &&
-    (!expiry || (isPressing(registration) && !isPressing(expiry)));
-  return (
-    <>
-      {!expiry && !registration && <EmptyStay onAdd={onEdit} />}
-      {registrationLeads && registrationCard}
-      {expiry && <ExpiryCard countdown={expiry} />}
-      {!registrationLeads && registrationCard}
-      {registration && !expiry && <MissingDate date="expiry" onAdd={onEdit} />}
-      {expiry && !registration && <MissingDate date="entry" onAdd={onEdit} />}
-    </>
-  );
-}
-
 export function StayOverviewScene(): ReactElement {
-  const navigation = useNavigation();
+  const {navigate} = useNavigation();
+  const duties = useTracker(selectDuties);
+  const {entryDate, expiryDate} = useTracker(selectDates);
   const hasDates = useTracker(selectHasDates);
-  const openStay = () => navigation.navigate('Stay');
+  const openStay = () => navigate('Stay');
+  // What presses stands first, soonest on top. Then comes the countdown, and then the rest.
+  const rank = ({id, pressing}: Duty) =>
+    pressing ? 0 : id === 'extension' ? 1 : 2;
   return (
     <Page>
-      <Deadlines onEdit={openStay} />
+      {[...duties]
+        .sort((a, b) => rank(a) - rank(b))
+        .map(duty =>
+          duty.id === 'extension' ? (
+            <ExpiryCard key={duty.id} duty={duty} />
+          ) : (
+            <DutyCard key={duty.id} duty={duty} />
+          ),
+        )}
+      {!entryDate && !expiryDate && <EmptyStay onAdd={openStay} />}
+      {entryDate && !expiryDate && (
+        <MissingDate date="expiry" onAdd={openStay} />
+      )}
+      {expiryDate && !entryDate && (
+        <MissingDate date="entry" onAdd={openStay} />
+      )}
       <ReminderBanner testID="reminder-banner" />
       {hasDates && <NextReminder />}
     </Page>

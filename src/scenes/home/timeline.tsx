@@ -4,28 +4,32 @@ import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {extensionWindowStart} from '../../rules/deadlines';
 import {layout} from '../../styles/layout';
-import {themedSheet} from '../../styles/theme';
+import {Accent} from '../../styles/palette';
+import {themedSheet, useTheme} from '../../styles/theme';
 import {CalendarDay, daysBetween} from '../../utils/calendarDay';
 
-export function Timeline({
-  today,
-  expiry,
-}: {
+interface Props {
   today: CalendarDay;
   expiry: CalendarDay;
-}): ReactElement {
+  accent: Accent;
+}
+
+/** From today to the expiry with the window shaded; once it is open, the whole window and how much of it is gone. */
+export function Timeline({today, expiry, accent}: Props): ReactElement {
   const styles = useStyles();
+  const {palette} = useTheme();
   const {t, spell} = useWording();
   const opens = extensionWindowStart(expiry);
   const open = today >= opens;
-  const shaded = open
-    ? 1
-    : daysBetween(opens, expiry) / daysBetween(today, expiry);
+  const length = daysBetween(opens, expiry);
+  const ink = palette.ink[open ? accent : 'prepare'];
+  const percent = (days: number, of: number) =>
+    `${(days / of) * 100}%` as const;
   return (
     <View testID="timeline" style={layout.tightStack}>
       <View style={styles.ends}>
         <Txt variant="caption" ink="muted">
-          {t('home.today')}
+          {t(open ? 'home.timelineOpened' : 'home.today')}
         </Txt>
         <Txt variant="caption" ink="muted">
           {t('home.timelineEnd')}
@@ -35,14 +39,31 @@ export function Timeline({
         <View
           testID="extension-window"
           style={[
-            styles.window,
             !open && styles.marked,
-            {width: `${shaded * 100}%`},
-          ]}
-        />
+            {
+              width: percent(
+                length,
+                open ? length : daysBetween(today, expiry),
+              ),
+              backgroundColor: open ? `${ink}33` : ink,
+            },
+          ]}>
+          {open && (
+            <View
+              testID="window-gone"
+              style={[
+                styles.gone,
+                {
+                  width: percent(daysBetween(opens, today), length),
+                  backgroundColor: ink,
+                },
+              ]}
+            />
+          )}
+        </View>
       </View>
       <View style={layout.topRow}>
-        <View style={[styles.window, styles.swatch]} />
+        <View style={[styles.swatch, {backgroundColor: ink}]} />
         <Txt variant="caption" fill>
           {t(open ? 'home.windowOpen' : 'home.windowOpens', {
             date: spell(opens),
@@ -63,7 +84,12 @@ const useStyles = themedSheet(palette => ({
     overflow: 'hidden',
     backgroundColor: palette.track,
   },
-  window: {backgroundColor: palette.ink.prepare, minWidth: 6},
-  marked: {borderLeftWidth: 3, borderLeftColor: palette.ink.text},
+  gone: {
+    flex: 1,
+    minWidth: 6,
+    borderRightWidth: 3,
+    borderRightColor: palette.ink.text,
+  },
+  marked: {minWidth: 6, borderLeftWidth: 3, borderLeftColor: palette.ink.text},
   swatch: {width: 10, height: 10, borderRadius: 2, marginTop: 4},
 }));

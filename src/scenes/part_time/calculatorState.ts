@@ -1,4 +1,5 @@
-import {Program, StayDetails} from '../../models/profile';
+import {Program} from '../../models/profile';
+import {StayDetails} from '../../models/stay';
 import {ConditionId, Period} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
 import {

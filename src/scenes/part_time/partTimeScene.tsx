@@ -1,6 +1,6 @@
 import {ReactElement, useState} from 'react';
 import {useTracker} from '../../redux/hooks';
-import {selectStayDetails, selectToday} from '../../redux/selectors';
+import {selectStayFacts, selectToday} from '../../redux/selectors';
 import {Page} from '../shell/page';
 import {FIRST_ANSWERS, WorkAnswers, workOutcome} from './calculatorState';
 import {WorkAnswer} from './workAnswer';
@@ -14,7 +14,7 @@ export function PartTimeScene(): ReactElement {
     setAnswers({...answers, ...changes});
   const outcome = workOutcome(
     answers,
-    useTracker(selectStayDetails),
+    useTracker(selectStayFacts),
     useTracker(selectToday),
   );
   const {worker, week, bars} = outcome;

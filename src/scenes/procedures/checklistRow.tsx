@@ -1,113 +1,144 @@
+import {useNavigation} from '@react-navigation/native';
 import {ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/button';
-import {DueLine} from '../../components/dueLine';
 import {LimitedTextField} from '../../components/form/textField';
 import {Icon} from '../../components/icon';
 import {Tappable} from '../../components/tappable';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {ChecklistItem, NOTE_LIMIT} from '../../models/checklist';
-import {tickItem} from '../../redux/editTasks';
+import {
+  ChecklistItem,
+  ChecklistState,
+  NOTE_LIMIT,
+} from '../../models/checklist';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {tableEdits} from '../../redux/reducers/tablesSlice';
 import {
-  selectCountdown,
-  selectItemChecked,
+  selectItemProgress,
   selectItemState,
+  selectProfile,
 } from '../../redux/selectors';
+import {bundledProcedures} from '../../repositories/content';
 import {layout} from '../../styles/layout';
-import {MoveInDate} from './moveInDate';
-import {NewExpiryOffer} from './newExpiryOffer';
+import {DueLine} from '../duties/dueLine';
+import {DutyDate} from './dutyDate';
+import {PROGRESS_LOOKS, useMarking} from './marking';
 
 export function ChecklistRow({item}: {item: ChecklistItem}): ReactElement {
   const {t, pick} = useWording();
+  const {navigate} = useNavigation();
   const dispatch = useTrackerDispatch();
-  const checked = useTracker(state => selectItemChecked(state, item));
-  const note = useTracker(state => selectItemState(state, item.id).note);
-  const countdown = useTracker(state =>
-    selectCountdown(state, item.deadlineRule),
+  const {id, procedureId} = item;
+  const progress = useTracker(state => selectItemProgress(state, item));
+  const note = useTracker(state => selectItemState(state, id).note);
+  const undated = useTracker(
+    state =>
+      item.deadlineRule === 'entryPlus90' && !selectProfile(state).entryDate,
   );
+  const {toggle, question} = useMarking();
   const [editing, setEditing] = useState(false);
-  const [offering, setOffering] = useState(false);
   const title = pick(item.title);
+  const {box, ink} = PROGRESS_LOOKS[progress];
+  const edit = (changes: Partial<ChecklistState>) =>
+    dispatch(tableEdits.checklistEdited({...changes, itemId: id}));
   return (
-    <View testID={`item-${item.id}`}>
+    <View testID={`item-${id}`}>
       <View style={styles.line}>
         <Tappable
-          testID={`check-${item.id}`}
+          testID={`check-${id}`}
           role="checkbox"
-          aria-checked={checked}
-          style={[layout.fill, layout.row, styles.check]}
-          onPress={() => {
-            dispatch(tickItem(item, !checked));
-            setOffering(item.procedureId === 'extension' && !checked);
-          }}>
-          <Icon
-            name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            ink={checked ? 'ok' : 'muted'}
-          />
-          <View style={layout.fill}>
-            <Txt>{title}</Txt>
-            {countdown && (
-              <DueLine
-                testID={`due-${item.id}`}
-                countdown={countdown}
-                done={checked}
-                red
-              />
-            )}
-            {!countdown && !checked && item.deadlineRule === 'entryPlus90' && (
-              <Txt variant="label" ink="urgent">
-                {t('checklist.registerWithin')}
-              </Txt>
-            )}
-          </View>
+          aria-checked={progress === 'applied' ? 'mixed' : progress === 'done'}
+          style={[layout.fill, styles.check]}
+          onPress={() =>
+            procedureId
+              ? toggle(procedureId, progress)
+              : edit({checked: progress === 'open'})
+          }>
+          <Icon name={box} ink={ink} />
+          <Txt fill>{title}</Txt>
         </Tappable>
-        {!editing && (
-          <IconButton
-            testID={`edit-note-${item.id}`}
-            icon="note-edit-outline"
-            label={`${t('checklist.note')}: ${title}`}
-            onPress={() => setEditing(true)}
-          />
-        )}
+        <IconButton
+          testID={`edit-note-${id}`}
+          icon={editing ? 'chevron-up' : 'note-edit-outline'}
+          expanded={editing}
+          label={`${t('checklist.note')}: ${title}`}
+          onPress={() => setEditing(!editing)}
+        />
       </View>
-      {item.deadlineRule === 'moveInPlus15' && (
+      {editing ? (
         <View style={styles.extra}>
-          <MoveInDate itemId={item.id} />
+          <LimitedTextField
+            autoFocus
+            kind="paragraph"
+            testID={`note-${id}`}
+            label={t('checklist.note')}
+            limit={NOTE_LIMIT}
+            initialValue={note}
+            onAccept={typed => edit({note: typed})}
+          />
         </View>
+      ) : (
+        note !== '' && (
+          <Txt
+            variant="caption"
+            ink="muted"
+            numberOfLines={2}
+            style={styles.extra}>
+            {note}
+          </Txt>
+        )
       )}
-      {(editing || note !== '') && (
-        <View style={styles.extra}>
-          {editing ? (
-            <LimitedTextField
-              autoFocus
-              kind="paragraph"
-              testID={`note-${item.id}`}
-              label={t('checklist.note')}
-              limit={NOTE_LIMIT}
-              initialValue={note}
-              onAccept={typed =>
-                dispatch(
-                  tableEdits.checklistEdited({itemId: item.id, note: typed}),
-                )
-              }
-            />
-          ) : (
-            <Txt variant="caption" ink="muted" numberOfLines={2}>
-              {note}
+      {procedureId && (
+        <Tappable
+          role="link"
+          testID={`open-item-${id}`}
+          style={styles.procedure}
+          onPress={() => navigate('Procedure', {id: procedureId})}>
+          <DueLine
+            procedureId={procedureId}
+            warns={item.deadlineRule !== 'none'}
+            testID={`due-${id}`}
+          />
+          {undated && progress === 'open' && (
+            <Txt variant="label" ink="urgent">
+              {t('checklist.registerWithin')}
             </Txt>
           )}
+          <Txt
+            variant="label"
+            ink="blue">{`${pick(bundledProcedures()[procedureId].title)} ›`}</Txt>
+        </Tappable>
+      )}
+      {procedureId === 'address-report' && (
+        <View style={[styles.extra, layout.stack]}>
+          <DutyDate
+            procedureId={procedureId}
+            field="moveInDate"
+            testID="move-in-date"
+          />
         </View>
       )}
-      {offering && <NewExpiryOffer onClose={() => setOffering(false)} />}
+      {question}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', paddingRight: 4},
-  check: {paddingLeft: 14, paddingRight: 4, paddingVertical: 10},
-  extra: {paddingHorizontal: 14, paddingBottom: 12},
+  line: {flexDirection: 'row', alignItems: 'flex-start', paddingRight: 4},
+  check: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingLeft: 14,
+    paddingRight: 4,
+    paddingVertical: 12,
+  },
+  procedure: {
+    justifyContent: 'flex-start',
+    gap: 2,
+    paddingLeft: 50,
+    paddingRight: 14,
+    paddingBottom: 8,
+  },
+  extra: {marginHorizontal: 14, marginBottom: 12},
 });

@@ -3,34 +3,34 @@ import {ReactElement} from 'react';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {useWording} from '../../components/wording';
-import {Procedure, PROCEDURE_IDS} from '../../models/procedure';
+import {PROCEDURE_IDS} from '../../models/procedure';
 import {useTracker} from '../../redux/hooks';
-import {selectProcedureDone} from '../../redux/selectors';
+import {selectStayFacts} from '../../redux/selectors';
 import {bundledProcedures} from '../../repositories/content';
-import {ProcedureStatus} from './procedureStatus';
-
-function ProcedureRow({procedure}: {procedure: Procedure}): ReactElement {
-  const {pick} = useWording();
-  const navigation = useNavigation();
-  const done = useTracker(state => selectProcedureDone(state, procedure.id));
-  return (
-    <MenuRow
-      testID={`procedure-${procedure.id}`}
-      icon={done ? 'check-circle' : 'circle-outline'}
-      iconInk={done ? 'ok' : 'muted'}
-      title={pick(procedure.title)}
-      onPress={() => navigation.navigate('Procedure', {id: procedure.id})}>
-      <ProcedureStatus procedure={procedure} done={done} />
-    </MenuRow>
-  );
-}
+import {progressOf} from '../../rules/ticks';
+import {DueLine} from '../duties/dueLine';
+import {PROGRESS_LOOKS} from './marking';
 
 export function ProcedureList(): ReactElement {
+  const {pick} = useWording();
+  const {navigate} = useNavigation();
+  const facts = useTracker(selectStayFacts);
   return (
     <RowsCard>
-      {PROCEDURE_IDS.map(id => (
-        <ProcedureRow key={id} procedure={bundledProcedures()[id]} />
-      ))}
+      {PROCEDURE_IDS.map(id => {
+        const {icon, ink} = PROGRESS_LOOKS[progressOf(facts, id)];
+        return (
+          <MenuRow
+            key={id}
+            testID={`procedure-${id}`}
+            icon={icon}
+            iconInk={ink}
+            title={pick(bundledProcedures()[id].title)}
+            onPress={() => navigate('Procedure', {id})}>
+            <DueLine procedureId={id} />
+          </MenuRow>
+        );
+      })}
     </RowsCard>
   );
 }

@@ -1,4 +1,4 @@
-import {ReactElement, useState} from 'react';
+import {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ActionBar} from '../../components/actionBar';
 import {Banner} from '../../components/banner';
@@ -8,56 +8,38 @@ import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {ProcedureId} from '../../models/procedure';
 import {SceneProps} from '../../navigation/routes';
-import {markProcedure} from '../../redux/editTasks';
-import {useTracker, useTrackerDispatch} from '../../redux/hooks';
-import {selectProcedureDone} from '../../redux/selectors';
+import {useTracker} from '../../redux/hooks';
+import {selectProgress} from '../../redux/selectors';
 import {bundledProcedures} from '../../repositories/content';
-import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';
-import {NewExpiryOffer} from './newExpiryOffer';
-import {ProcedureStatus} from './procedureStatus';
-
-function DoneButton({id}: {id: ProcedureId}): ReactElement {
-  const {t} = useWording();
-  const dispatch = useTrackerDispatch();
-  const done = useTracker(state => selectProcedureDone(state, id));
-  const [offering, setOffering] = useState(false);
-  return (
-    <ActionBar>
-      <Button
-        testID="toggle-done"
-        kind={done ? 'secondary' : 'primary'}
-        label={t(done ? 'procedures.undo' : 'procedures.markDone')}
-        onPress={() => {
-          dispatch(markProcedure(id, !done));
-          setOffering(id === 'extension' && !done);
-        }}
-      />
-      {offering && <NewExpiryOffer onClose={() => setOffering(false)} />}
-    </ActionBar>
-  );
-}
-
-function OwnStatus({id}: {id: ProcedureId}): ReactElement {
-  const done = useTracker(state => selectProcedureDone(state, id));
-  return <ProcedureStatus procedure={bundledProcedures()[id]} done={done} />;
-}
+import {useMarking} from './marking';
+import {OwnCase} from './ownCase';
 
 export function ProcedureScene({route}: SceneProps<'Procedure'>): ReactElement {
   const {t, pick, spell} = useWording();
   const {id} = route.params;
   const procedure = bundledProcedures()[id];
+  const progress = useTracker(state => selectProgress(state, id));
+  const {toggle, question} = useMarking();
   return (
-    <Page key={id} testID="procedure-detail" footer={<DoneButton id={id} />}>
-      <Card title={pick(procedure.title)}>
-        <View style={layout.tightStack}>
-          <KoreanName name={procedure.title.ko} />
-          <Txt>{pick(procedure.summary)}</Txt>
-          <OwnStatus id={id} />
-        </View>
-      </Card>
+    <Page
+      key={id}
+      testID="procedure-detail"
+      footer={
+        <ActionBar>
+          <Button
+            testID="toggle-done"
+            kind={progress === 'open' ? 'primary' : 'secondary'}
+            label={t(
+              progress === 'open' ? 'procedures.markDone' : 'procedures.undo',
+            )}
+            onPress={() => toggle(id, progress)}
+          />
+          {question}
+        </ActionBar>
+      }>
+      <OwnCase procedure={procedure} />
       {procedure.warning && (
         <Banner accent="prepare" icon="alert" text={pick(procedure.warning)} />
       )}

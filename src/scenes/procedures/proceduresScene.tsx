@@ -1,18 +1,15 @@
 import {ReactElement, useState} from 'react';
-import {View} from 'react-native';
 import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
-import {layout} from '../../styles/layout';
+import {PHASES} from '../../models/checklist';
 import {Page} from '../shell/page';
-import {WhenLoaded} from '../shell/unreadable';
-import {Checklist} from './checklist';
+import {PhaseCard} from './checklist';
+
 import {ProcedureList} from './procedureList';
 
 export function ProceduresScene(): ReactElement {
   const {t} = useWording();
   const [view, setView] = useState<'procedures' | 'checklist'>('procedures');
-  // Once opened it stays mounted, so a note that is too long to save is not lost.
-  const [checklistOpened, setChecklistOpened] = useState(false);
   return (
     <Page>
       <Choices
@@ -31,18 +28,12 @@ export function ProceduresScene(): ReactElement {
           },
         ]}
         value={view}
-        onChange={chosen => {
-          setView(chosen);
-          setChecklistOpened(checklistOpened || chosen === 'checklist');
-        }}
+        onChange={setView}
       />
-      {view === 'procedures' && <ProcedureList />}
-      {checklistOpened && (
-        <View style={[layout.stack, view !== 'checklist' && layout.hidden]}>
-          <WhenLoaded group="checklist">
-            <Checklist />
-          </WhenLoaded>
-        </View>
+      {view === 'procedures' ? (
+        <ProcedureList />
+      ) : (
+        PHASES.map(phase => <PhaseCard key={phase} phase={phase} />)
       )}
     </Page>
   );

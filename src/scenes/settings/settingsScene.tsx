@@ -1,7 +1,5 @@
 import {ReactElement, useState} from 'react';
-import {Linking, Platform} from 'react-native';
 import {expo} from '../../../app.json';
-import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Disclaimer} from '../../components/disclaimer';
 import {PickerField} from '../../components/form/pickerField';
@@ -15,9 +13,11 @@ import {tableEdits} from '../../redux/reducers/tablesSlice';
 import {selectProfile} from '../../redux/selectors';
 import {isReminderOn} from '../../rules/reminderPlan';
 import {readTimeOfDay, timeOfDay} from '../../utils/calendarDay';
-import {ReminderBanner} from '../home/reminderBanner';
 import {Page} from '../shell/page';
 import {LanguageChoices} from './languageChoices';
+import {PauseAdvice} from './pauseAdvice';
+import {PendingReminders} from './pendingReminders';
+import {ReminderBanner} from './reminderBanner';
 
 function ReminderSwitch({type}: {type: ReminderType}): ReactElement {
   const {t} = useWording();
@@ -82,16 +82,8 @@ export function SettingsScene(): ReactElement {
         ))}
         <ReminderTime />
       </Card>
-      {Platform.OS === 'android' && (
-        <Card title={t('settings.androidHelpTitle')} icon="help-circle">
-          <Txt>{t('settings.androidHelpText')}</Txt>
-          <Button
-            kind="secondary"
-            label={t('reminders.openSettings')}
-            onPress={() => Linking.openSettings()}
-          />
-        </Card>
-      )}
+      <PauseAdvice />
+      <PendingReminders />
       <Card title={t('settings.about')} icon="information-outline">
         <Txt variant="row">{`${t('appName')} ${expo.version}`}</Txt>
         <Txt>{t('common.privacy')}</Txt>

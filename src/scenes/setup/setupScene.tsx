@@ -1,5 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
-import {FormikProvider, useFormikContext} from 'formik';
 import {ReactElement, useLayoutEffect, useState} from 'react';
 import {View} from 'react-native';
 import {ActionBar} from '../../components/actionBar';
@@ -9,18 +7,15 @@ import {useHardwareBack} from '../../components/hardwareBack';
 import {Icon, IconName} from '../../components/icon';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
+import {SceneProps} from '../../navigation/routes';
 import {editProfile} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {askForReminders} from '../../redux/reminderTasks';
 import {layout} from '../../styles/layout';
 import {LanguageChoices} from '../settings/languageChoices';
 import {Page} from '../shell/page';
-import {
-  RefusalNote,
-  StayFields,
-  StayForm,
-  SubmitButton,
-} from '../stay_details/stayForm';
+import {RefusalNote, StayFields} from '../stay_details/stayFields';
+import {useStayForm} from '../stay_details/stayForm';
 
 const STEP = {language: 1, dates: 2, reminders: 3};
 
@@ -44,9 +39,10 @@ function Introduction({
   );
 }
 
-function SetupSteps(): ReactElement {
+export function SetupScene({navigation}: SceneProps<'Setup'>): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
+  const form = useStayForm();
   const [step, setStep] = useState(STEP.language);
   const inBrowser = useTracker(
     state => state.reminders.permission === 'unsupported',
@@ -54,56 +50,53 @@ function SetupSteps(): ReactElement {
   const finish = () => dispatch(editProfile({onboarded: true}));
   const back = step === STEP.language ? undefined : () => setStep(step - 1);
   useHardwareBack(back);
-  const navigation = useNavigation();
-  const form = useFormikContext();
+
+  // Dates that were typed are kept, and a wrong one is shown.
+  async function skip(): Promise<void> {
+    if (!form.edited || (await form.save())) {
+      void finish();
+    } else {
+      setStep(STEP.dates);
+    }
+  }
+
+  async function next(): Promise<void> {
+    if (step === STEP.reminders) {
+      await dispatch(askForReminders());
+      void finish();
+    } else if (step === STEP.language || (await form.save())) {
+      setStep(step + 1);
+    }
+  }
+
   useLayoutEffect(() =>
     navigation.setOptions({
       title: t('setup.step', {step, total: STEP.reminders}),
       headerLeft: back && (() => <BackButton onPress={back} />),
-      // Skipping passes through the form, so dates that were typed are kept.
       headerRight: () => (
-        <FormikProvider value={form}>
-          <SubmitButton
-            onlyIfEdited
-            kind="plain"
-            testID="setup-skip"
-            label={t('setup.skip')}
-            onSaved={finish}
-          />
-        </FormikProvider>
+        <Button
+          kind="plain"
+          testID="setup-skip"
+          label={t('setup.skip')}
+          onPress={skip}
+        />
       ),
     }),
   );
 
-  const mainButton = {
-    [STEP.language]: {
-      label: t('common.next'),
-      onPress: () => setStep(STEP.dates),
-    },
-    [STEP.reminders]: inBrowser
-      ? {label: t('setup.start'), onPress: finish}
-      : {
-          label: t('reminders.allow'),
-          onPress: () => dispatch(askForReminders()).then(finish),
-        },
-  }[step];
-
+  const lastLabel = inBrowser ? 'setup.start' : 'reminders.allow';
   return (
     <Page
       key={step}
       testID="setup"
       footer={
         <ActionBar>
-          <RefusalNote />
-          {mainButton ? (
-            <Button testID="setup-next" {...mainButton} />
-          ) : (
-            <SubmitButton
-              testID="setup-next"
-              label={t('common.next')}
-              onSaved={() => setStep(STEP.reminders)}
-            />
-          )}
+          {step === STEP.dates && <RefusalNote form={form} />}
+          <Button
+            testID="setup-next"
+            label={t(step === STEP.reminders ? lastLabel : 'common.next')}
+            onPress={next}
+          />
         </ActionBar>
       }>
       {step === STEP.language && (
@@ -122,7 +115,16 @@ function SetupSteps(): ReactElement {
       {step === STEP.dates && (
         <>
           <Txt>{t('setup.datesIntro')}</Txt>
-          <StayFields />
+          <StayFields
+            form={form}
+            dates={[
+              'entryDate',
+              'expiryDate',
+              ...(form.values.registrationDoneDate
+                ? (['registrationDoneDate'] as const)
+                : []),
+            ]}
+          />
         </>
       )}
       {step === STEP.reminders && (
@@ -141,9 +143,3 @@ function SetupSteps(): ReactElement {
     </Page>
   );
 }
-
-export const SetupScene = (): ReactElement => (
-  <StayForm>
-    <SetupSteps />
-  </StayForm>
-);

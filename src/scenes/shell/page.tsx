@@ -10,6 +10,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../../styles/layout';
 import {StorageNotices} from './storageNotices';
+import {UndoBar} from './undoBar';
 
 // Between a field and the keyboard: the field's error, and a footer.
 const KEYBOARD_CLEARANCE = 120;
@@ -42,6 +43,7 @@ export function Frame({footer, testID, children}: PageProps): ReactElement {
           },
         ]}>
         {children}
+        <UndoBar />
         {footer}
       </View>
     </KeyboardAvoidingView>

@@ -3,24 +3,15 @@ import {
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
-import {useFormikContext} from 'formik';
 import {ReactNode, useState} from 'react';
-import {shallowEqual} from 'react-redux';
 import {Button} from '../../components/button';
 import {Dialog} from '../../components/dialog';
 import {useWording} from '../../components/wording';
-import {StayDetails} from '../../models/profile';
-import {useTracker} from '../../redux/hooks';
-import {selectStayDetails} from '../../redux/selectors';
 
 /** Asks before edits are left unsaved. */
-export function DiscardGuard(): ReactNode {
+export function DiscardGuard({edited}: {edited: boolean}): ReactNode {
   const {t} = useWording();
   const navigation = useNavigation();
-  const {values} = useFormikContext<StayDetails>();
-  const edited = useTracker(
-    state => !shallowEqual(selectStayDetails(state), values),
-  );
   const [heldExit, setHeldExit] = useState<NavigationAction | null>(null);
   usePreventRemove(edited, ({data}) => setHeldExit(data.action));
   return (

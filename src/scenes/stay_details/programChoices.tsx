@@ -6,6 +6,7 @@ import {Program, PROGRAMS} from '../../models/profile';
 interface Props {
   value: Program | null;
   onChange: (program: Program) => void;
+  hint?: string;
   testPrefix: string;
 }
 

@@ -1,5 +1,6 @@
 import {ReactElement, useCallback, useEffect, useState} from 'react';
 import {ActionBar} from '../../components/actionBar';
+import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
 import {ConfirmButton} from '../../components/confirmButton';
 import {Dialog} from '../../components/dialog';
@@ -12,7 +13,10 @@ import {askForReminders} from '../../redux/reminderTasks';
 import {selectShouldOfferReminders} from '../../redux/selectors';
 import {Page} from '../shell/page';
 import {DiscardGuard} from './discardGuard';
-import {RefusalNote, StayFields, StayForm, SubmitButton} from './stayForm';
+import {RefusalNote, StayFields} from './stayFields';
+import {FORM_DATES, FormDate, useStayForm} from './stayForm';
+
+const ASKS = ['newExpiry', 'newStatus', 'entry'] as const;
 
 /** Explains reminders if they were never offered, then calls `onDone`. */
 function ReminderOffer({onDone}: {onDone: () => void}): ReactElement | null {
@@ -39,41 +43,51 @@ function ReminderOffer({onDone}: {onDone: () => void}): ReactElement | null {
   ) : null;
 }
 
-function SaveButton({onDone}: {onDone: () => void}): ReactElement {
-  const {t} = useWording();
-  const [saves, setSaves] = useState(0);
-  return (
-    <>
-      <SubmitButton
-        testID="save-dates"
-        label={t('common.save')}
-        onSaved={() => setSaves(count => count + 1)}
-      />
-      {saves > 0 && <ReminderOffer key={saves} onDone={onDone} />}
-    </>
-  );
-}
-
-export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
+export function StayScene({
+  navigation,
+  route,
+}: SceneProps<'Stay'>): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
-  const showHome = useCallback(
-    () => navigation.popTo('Tabs', {screen: 'Home'}),
-    [navigation],
+  const form = useStayForm();
+  const [saves, setSaves] = useState(0);
+  const ask = ASKS.find(each => each === route.params?.ask);
+  const leave = useCallback(
+    () =>
+      navigation.popTo('Tabs', {screen: ask === 'entry' ? 'PartTime' : 'Home'}),
+    [navigation, ask],
   );
+
+  async function save(): Promise<void> {
+    if (await form.save()) {
+      setSaves(count => count + 1);
+    }
+  }
+
   return (
-    <StayForm>
+    <>
       {/* First, so that it has seen a save by the time the page leaves. */}
-      <DiscardGuard />
+      <DiscardGuard edited={form.edited} />
       <Page
         footer={
           <ActionBar>
-            <RefusalNote />
-            <SaveButton onDone={showHome} />
+            <RefusalNote form={form} />
+            <Button
+              testID="save-dates"
+              label={t('common.save')}
+              onPress={save}
+            />
           </ActionBar>
         }>
-        <StayFields withRegistration />
-
+        {ask && (
+          <Banner
+            testID="stay-request"
+            accent="blue"
+            icon="calendar-edit"
+            text={t(`stay.ask.${ask}`)}
+          />
+        )}
+        <StayFields form={form} dates={Object.keys(FORM_DATES) as FormDate[]} />
         <ConfirmButton
           testID="clear-data"
           confirmTestID="confirm-clear"
@@ -83,6 +97,7 @@ export function StayScene({navigation}: SceneProps<'Stay'>): ReactElement {
           onConfirm={() => dispatch(clearAllData())}
         />
       </Page>
-    </StayForm>
+      {saves > 0 && <ReminderOffer key={saves} onDone={leave} />}
+    </>
   );
 }

@@ -1,0 +1,169 @@
+import {screen} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
+import {deliverDue, phone} from '../support/fakePhone';
+import {
+  absent,
+  comeBack,
+  launch,
+  launchWith,
+  pendingDays,
+  pendingTimes,
+  pickDate,
+  reopenOn,
+  restart,
+  see,
+  setClock,
+  tap,
+  tapReminder,
+  tapText,
+  wait,
+} from '../support/student';
+
+const SETTLED = {
+  entryDate: '2026-03-01',
+  registrationDoneDate: '2026-03-20',
+  expiryDate: '2027-09-30',
+};
+const ANDROID = Platform.OS === 'android';
+
+const textOf = id =>
+  `${phone.pending.get(id).content.title} | ${phone.pending.get(id).content.body}`;
+
+const shownDays = () => phone.delivered.map(({content}) => content.data.day);
+
+test('more follow the reminder of 23 September, each with its own action', async () => {
+  setClock('2027-09-20');
+  await launchWith({...SETTLED, reminderHour: 20});
+  expect(pendingTimes()).toEqual({
+    'expiry-7': '2027-09-23T11:00:00.000Z',
+    'extension-3': '2027-09-27T11:00:00.000Z',
+    'extension-1': '2027-09-29T11:00:00.000Z',
+    'extension-0': '2027-09-30T00:00:00.000Z',
+    'extension-after-1': '2027-10-01T11:00:00.000Z',
+  });
+  expect(textOf('expiry-7')).toMatch(
+    /^Stay expiry: Thu, 30 Sep 2027 \| Staying on\?.*online by Mon, 27 Sep/,
+  );
+  expect(textOf('extension-0')).toMatch(
+    /last day that offices open.*even without a booking/,
+  );
+  expect(textOf('extension-after-1')).toMatch(/has passed.*call 1345/);
+  await tap('open-extension', 'toggle-done', 'mark-applied');
+  expect(Object.keys(pendingTimes())).toEqual([
+    'expiry-7',
+    'extension-after-1',
+  ]);
+  expect(textOf('expiry-7')).toMatch(/granted yet\?/);
+});
+
+test('a phone that is off for one reminder gets the next', async () => {
+  setClock('2027-09-28');
+  await launchWith(SETTLED);
+  screen.unmount();
+  phone.pending.delete('extension-1');
+  deliverDue(Date.parse('2027-09-30T09:00+09:00'));
+  expect(shownDays()).toEqual(['2027-09-30']);
+});
+
+test('Android checks in 60 and 80 days after the last visit, while a later reminder is pending', async () => {
+  await launchWith({...SETTLED, expiryDate: '2028-01-06'});
+  expect(pendingDays(undefined)).toBe(ANDROID ? '03-07 03-27' : '');
+  await reopenOn('2027-03-01');
+  expect([pendingDays(undefined), shownDays()]).toEqual([
+    ANDROID ? '04-30 05-20' : '',
+    [],
+  ]);
+  await tap('tab-info');
+  await tapReminder(undefined);
+  expect(see('tab-home')).toBeSelected();
+  await reopenOn('2027-12-01');
+  expect(pendingDays(undefined)).toBe('');
+});
+
+test('scheduling that fails on a return cancels nothing', async () => {
+  await launchWith(SETTLED);
+  const before = pendingTimes();
+  phone.beforeCall = operation =>
+    operation === 'schedule' && Promise.reject(new Error('busy'));
+  await comeBack();
+  expect(pendingTimes()).toEqual(before);
+  expect(see('next-reminder')).toHaveTextContent(/could not be set/);
+});
+
+test.each([
+  ['Asia/Ho_Chi_Minh', '2027-02-21', '10:00'],
+  ['America/Los_Angeles', '2027-02-22', '01:00'],
+])(
+  'a reminder set in %s is shown on landing in Seoul on %s at %s',
+  async (zone, day, time) => {
+    phone.zone = zone;
+    setClock('2027-02-20');
+    await launchWith({expiryDate: '2027-02-28'});
+    phone.zone = 'Asia/Seoul';
+    await reopenOn(day, null, time);
+    await comeBack();
+    expect(shownDays()).toEqual(['2027-02-21']);
+  },
+);
+
+test('a clock set forward while the app is open shows today’s reminder', async () => {
+  await launchWith({expiryDate: '2027-01-13'});
+  setClock('2027-01-06', '15:00');
+  await wait(60_000);
+  expect(shownDays()).toEqual(['2027-01-06']);
+});
+
+test('reminders spared from a damaged profile outlast Skip and a restart, until dates are saved', async () => {
+  await launchWith(SETTLED);
+  const before = pendingTimes();
+  phone.storage.set('v1:profile', '{"entryDa');
+  await restart();
+  await tap('setup-skip');
+  await restart();
+  expect(pendingTimes()).toEqual(before);
+  await tap('add-dates');
+  await pickDate('expiry-date', '2027-01-07');
+  await tap('save-dates');
+  expect(pendingDays('extension')).toBe('01-06 01-07 01-08');
+});
+
+test('Settings lists what the phone holds, and its test reminder outlasts a return', async () => {
+  await launchWith({expiryDate: '2027-01-08'}, 'settings');
+  expect(screen.getAllByTestId(/^pending-ex/)).toHaveLength(phone.pending.size);
+  expect(see('pending-extension-0')).toHaveTextContent(
+    'Fri, 8 Jan 2027 09:00Stay expiry: Fri, 8 Jan 2027',
+  );
+  await tapText('Send a test reminder');
+  await comeBack();
+  deliverDue(Date.now() + 60_000);
+  expect(phone.delivered.map(({content}) => content.title)).toEqual([
+    'Test reminder',
+  ]);
+});
+
+test('Home says when reminders are switched off', async () => {
+  await launchWith(SETTLED, 'settings');
+  expect(
+    [see('remind-otherDeadlines'), see('remind-followUps')].map(
+      row => row.props.accessibilityState.checked,
+    ),
+  ).toEqual([true, true]);
+  await tap('remind-expiry', 'remind-extensionOpen', 'back');
+  expect(phone.pending.size).toBe(0);
+  expect(see('next-reminder')).toHaveTextContent(/switched off/);
+});
+
+test('Android advises once on pausing unused apps', async () => {
+  await launch();
+  await tap('setup-next');
+  await pickDate('expiry-date', '2027-09-30');
+  await tap('setup-next', 'setup-next');
+  expect(absent('pause-advice')).toBe(!ANDROID);
+  await tap(
+    ...screen.queryAllByText('Open system settings'),
+    ...screen.queryAllByTestId('dismiss-advice'),
+  );
+  expect(Linking.openSettings).toHaveBeenCalledTimes(ANDROID ? 1 : 0);
+  await restart();
+  expect(absent('pause-advice')).toBe(true);
+});

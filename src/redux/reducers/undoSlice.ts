@@ -1,0 +1,30 @@
+import {createSlice, isAnyOf, PayloadAction} from '@reduxjs/toolkit';
+import {ParseKeys} from 'i18next';
+import {Tables} from '../../models/tables';
+import {storageEvents} from './storageSlice';
+import {isTableEdit} from './tablesSlice';
+
+export interface UndoOffer {
+  /** Says what the tap did. */
+  message: ParseKeys;
+  before: Tables;
+}
+
+/** Any other change ends the offer, so going back to `before` undoes that one tap alone. */
+export const undoSlice = createSlice({
+  name: 'undo',
+  initialState: null as UndoOffer | null,
+  reducers: {
+    offered: (_, {payload}: PayloadAction<UndoOffer>) => payload,
+    withdrawn: () => null,
+  },
+  extraReducers: builder =>
+    builder
+      .addMatcher(isTableEdit, () => null)
+      .addMatcher(
+        isAnyOf(storageEvents.loaded, storageEvents.erased),
+        () => null,
+      ),
+});
+
+export const undoEvents = undoSlice.actions;

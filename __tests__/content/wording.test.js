@@ -1,0 +1,119 @@
+import {LANGUAGES} from '../../src/models/language';
+import {CONTENT} from './contentFiles';
+
+const linesIn = (value, language) => {
+  if (value === null || typeof value !== 'object') {
+    return [];
+  }
+  return 'en' in value
+    ? [value[language]].flat().flatMap(text => text.split('\n'))
+    : Object.values(value).flatMap(child => linesIn(child, language));
+};
+
+const read = (file, field, language) => {
+  const [, data] = CONTENT.find(([name]) => name.endsWith(`${file}.json`));
+  return linesIn(data[field], language).join('\n');
+};
+
+const CHINESE = ['zh-Hans', 'zh-Hant'];
+
+test.each([
+  ['an ISO date', LANGUAGES, /\b20\d\d-\d\d\b/],
+  ['an amount of seven digits', LANGUAGES, /\d([.,]?\d{3}){2}/],
+  ['a decimal point', ['vi'], /\d\.\d{1,2}\b/],
+  ['a comma between thousands', ['vi'], /\d,\d{3}\b/],
+  [
+    'a word that reads as "log in"',
+    CHINESE,
+    /(?<!外[国國]人)登[录錄](?![证證])/,
+  ],
+  ['a second name for the expiry', CHINESE, /[滞居]留期限/],
+  ['a spelled-out count', ['ja'], /[一二三](年|か所|回目)/],
+  [
+    'a calque',
+    ['ja'],
+    /財政|宿所|遊興店|超過学期|学位証|点数審査|完全に[出帰]国/,
+  ],
+  [
+    'a calque',
+    ['vi'],
+    /(trình|hệ) cấp bằng|thăm viếng|trình diện|ngày xác nhận/,
+  ],
+])('no line has %s in %j', (_, languages, fault) => {
+  const lines = languages.flatMap(language => linesIn(CONTENT, language));
+  expect(lines.filter(line => fault.test(line))).toEqual([]);
+});
+
+// Each row has one phrase a language, in this order.
+const ORDER = ['ko', 'en', 'zh-Hans', 'zh-Hant', 'vi', 'ja'];
+
+test.each([
+  [
+    'it is the application that must precede the expiry',
+    ['extension', 'summary'],
+    [
+      '연장을 신청',
+      'must apply',
+      '前申请延期',
+      '前申請延期',
+      'phải nộp hồ sơ',
+      '延長を申請',
+    ],
+  ],
+  [
+    'a student with no booking goes to the office anyway',
+    ['extension', 'steps'],
+    ['반드시', 'anyway', '仍务必', '仍務必', 'vẫn phải đến', '必ず満了前に'],
+  ],
+  [
+    'the waiver of proof of funds depends on nationality',
+    ['extension', 'notes'],
+    ['국적', 'nationality', '国籍', '國籍', 'quốc tịch', '国籍'],
+  ],
+  [
+    'a 15-day report does not wait for a booking',
+    ['changed-details', 'steps'],
+    [
+      '넘기지 마세요',
+      'Do not wait',
+      '不要等预约',
+      '不要等預約',
+      'Đừng chờ',
+      '予約を待たず',
+    ],
+  ],
+  [
+    'a new passport counts from its date of issue',
+    ['changed-details', 'summary'],
+    [
+      '발급일부터',
+      'from its date of issue',
+      '从签发日',
+      '自發照日',
+      'kể từ ngày cấp',
+      '発行日から',
+    ],
+  ],
+  [
+    'a second employer needs a permit',
+    ['work-permit', 'summary'],
+    ['추가', 'adding', '增加雇主', '增加雇主', 'một chủ khác', '増える'],
+  ],
+  [
+    'a work permit must be renewed',
+    ['work-permit', 'steps'],
+    ['다시 신청', 'Apply again', '重新申请', '重新申請', 'xin lại', '再申請'],
+  ],
+])('every language says that %s', (_, [file, field], phrases) => {
+  ORDER.forEach((language, index) =>
+    expect(read(file, field, language)).toContain(phrases[index]),
+  );
+});
+
+// The other languages are held to the figures of English.
+test.each([
+  ['monthly-rent', /a 1-year lease may count as 2 years.*132/],
+  ['lump-sum-lease', /between 6 and 2 months before the end/],
+])('the %s guide says %s', (file, rule) => {
+  expect(read(file, 'body', 'en')).toMatch(rule);
+});

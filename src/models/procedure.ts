@@ -12,6 +12,7 @@ export const PROCEDURE_IDS = [
   'study-change',
   'changed-details',
   'card-reissue',
+  're-entry',
 ] as const;
 
 export type ProcedureId = (typeof PROCEDURE_IDS)[number];

@@ -13,6 +13,7 @@ import cardReissue from '../content/procedures/card-reissue.json';
 import changedDetails from '../content/procedures/changed-details.json';
 import extension from '../content/procedures/extension.json';
 import jobSeeker from '../content/procedures/job-seeker.json';
+import reEntry from '../content/procedures/re-entry.json';
 import registration from '../content/procedures/registration.json';
 import studyChange from '../content/procedures/study-change.json';
 import workPermit from '../content/procedures/work-permit.json';
@@ -37,6 +38,7 @@ export const bundledProcedures = () =>
     'study-change': studyChange,
     'changed-details': changedDetails,
     'card-reissue': cardReissue,
+    're-entry': reEntry,
   }) as Record<ProcedureId, Procedure>;
 
 export const bundledGuides = () =>

@@ -38,7 +38,7 @@ for (const platform of ['android', 'ios']) {
         .poll(() => phone.read(unfold ? 'page-scroll' : landmark), path)
         .toBeDefined();
     }
-    expect(phone.read('work-result')).toBe('Check with your school');
+    expect(phone.read('work-result')).toBe('Choose your Korean level');
     expect(phone.errors).toEqual([]);
   });
 }

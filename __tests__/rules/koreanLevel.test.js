@@ -2,7 +2,8 @@ import book from '../../src/content/workRules.json';
 import {assessLevel} from '../../src/rules/koreanLevel';
 
 const levelOf = (program, year, certificate, grade) =>
-  assessLevel(book, program, {year, certificate, grade})?.level ?? null;
+  assessLevel(book, {program, year, certificate, [certificate]: grade})
+    ?.level ?? null;
 
 test.each([
   ['language', null, 'topik', 2],
@@ -41,7 +42,7 @@ test('no certificate is not met', () => {
 });
 
 test('there is no finding until the evidence is complete', () => {
-  expect(levelOf('bachelor', null, 'topik', 6)).toBeNull();
+  expect(levelOf('bachelor', null, 'topik', 3)).toBeNull();
   expect(levelOf('graduate', null, null, 6)).toBeNull();
   expect(levelOf('graduate', null, 'topik', null)).toBeNull();
 });

@@ -1,48 +1,109 @@
 import * as fc from 'fast-check';
 import book from '../../src/content/workRules.json';
 import {PROGRAMS} from '../../src/models/profile';
-import {PERIODS} from '../../src/models/workRule';
-import {bansOnWork} from '../../src/rules/workBans';
+import {NO_DATES} from '../../src/models/stay';
+import {
+  CERTIFICATES,
+  LEVEL_ANSWERS,
+  NO_ANSWERS,
+  STAGES,
+  YEARS,
+} from '../../src/models/workAnswers';
+import {JOB_KINDS, PERIODS} from '../../src/models/workRule';
+import {workCaseOf} from '../../src/rules/workCase';
 import {conditionsFor} from '../../src/rules/workConditions';
-import {allowanceFor, NO_SITUATION, weekFor} from '../../src/rules/workHours';
+import {allowanceFor} from '../../src/rules/workHours';
+import {withAnswer} from '../../src/rules/workMemory';
 import {judgeOffer} from '../../src/rules/workOffer';
 import {forAll} from './forAll';
 
-const STAY = {entryDate: '2026-03-01', expiryDate: '2027-02-28'};
-const hours = fc.option(fc.nat(80).map(halves => halves / 2));
-const anyOffer = fc.record({weekday: hours, weekend: hours});
+const of = values => fc.constantFrom(...values);
+const sometimes = arbitrary => fc.oneof(of([null]), of([null]), arbitrary);
+const dayNumber = days =>
+  new Date(Date.UTC(2027, 0, 1 + days)).toISOString().slice(0, 10);
+const anyDay = (min, max) => fc.integer({min, max}).map(dayNumber);
+const seldom = of([false, false, false, false, true]);
 
-const ANY = {
-  worker: fc.record({
-    program: fc.constantFrom(...PROGRAMS),
-    level: fc.constantFrom('met', 'notMet', 'unsure'),
-    situation: fc.record(
-      Object.fromEntries(
-        Object.keys(NO_SITUATION).map(key => [key, fc.boolean()]),
-      ),
-    ),
-  }),
-  period: fc.constantFrom(...PERIODS),
-  offer: anyOffer,
+const anyStay = fc
+  .record({
+    program: of(PROGRAMS),
+    today: anyDay(0, 364),
+    entryDate: fc.option(anyDay(-700, 0)),
+    expiryDate: sometimes(anyDay(1, 900)),
+    studiesEndDate: sometimes(anyDay(1, 900)),
+  })
+  .map(stay => ({...NO_DATES, ticks: [], zone: 'Asia/Seoul', ...stay}));
+
+const anyTap = fc.oneof(
+  ...Object.entries({
+    program: of(PROGRAMS),
+    level: of(LEVEL_ANSWERS),
+    period: of(PERIODS),
+    stage: of(STAGES),
+    year: of(YEARS),
+    certificate: of(CERTIFICATES),
+    topik: fc.nat(6),
+    english: fc.nat(1),
+    extraHours: fc.boolean(),
+    lowAttendance: seldom,
+    lowGrades: seldom,
+    pastRegularPeriod: seldom,
+  }).map(([field, value]) => ({
+    weight: field === 'level' ? 4 : 1,
+    arbitrary: fc.record({[field]: value}),
+  })),
+);
+
+const anyStudent = fc
+  .record({stay: anyStay, taps: fc.array(anyTap, {maxLength: 20, size: 'max'})})
+  .map(({stay, taps}) => {
+    const stored = taps.reduce(
+      (answers, tap) => withAnswer(book, answers, stay, tap),
+      NO_ANSWERS,
+    );
+    return {stay, stored, ...workCaseOf(book, stored, stay)};
+  });
+
+const anyHours = fc.nat(90).map(thirds => thirds / 3);
+const anyJob = fc.record({
+  kind: sometimes(of(JOB_KINDS)),
+  weekday: anyHours,
+  weekend: anyHours,
+});
+const ANY = {her: anyStudent, job: anyJob, other: anyJob, period: of(PERIODS)};
+const GRAVITY = {
+  within: 0,
+  depends: 1,
+  unknown: 2,
+  atLeastOver: 3,
+  over: 3,
+  notPermitted: 4,
 };
 
+function hoursOf(student, period) {
+  const allowance = allowanceFor(book, student, period);
+  return allowance.kind === 'unlimited' ? Infinity : (allowance.hours ?? 0);
+}
+
 test('there is no figure without a row, whichever rows are missing', () => {
-  forAll({...ANY, rows: fc.subarray(book.rows)}, ({worker, period, rows}) => {
-    const level = row => (row.proficiencyMet ? 'met' : 'notMet');
-    const row = rows.find(
-      each =>
-        each.program === worker.program &&
-        level(each) === worker.level &&
-        each.period === period,
+  forAll(
+    {...ANY, rows: fc.subarray(book.rows)},
+    ({her: {student}, period, rows}) => {
+      const row = rows.find(
+        each =>
+          each.program === student.program &&
+          (each.proficiencyMet ? 'met' : 'notMet') === student.level &&
+          each.period === period,
+      );
+      const allowance = allowanceFor({...book, rows}, student, period);
+      expect(allowance.row).toBe(row);
+      expect(allowance.kind === 'unknown').toBe(!row);
+    },
+  );
+  forAll(ANY, ({her, job}) => {
+    expect(['unknown', 'notPermitted']).toContain(
+      judgeOffer({...book, rows: []}, her, [{...job, weekday: 99}]).kind,
     );
-    const allowance = allowanceFor({...book, rows}, worker, period);
-    expect(allowance.row).toBe(row);
-    if (!row) {
-      expect(allowance).toEqual({
-        kind: 'unknown',
-        reason: worker.level === 'unsure' ? 'levelUnsure' : 'noRow',
-      });
-    }
   });
 });
 
@@ -52,11 +113,11 @@ test('a row of 0 hours is not permitted, even with extra hours', () => {
     weeklyHours: 0,
     unlimited: false,
   }));
-  forAll(ANY, ({worker}) => {
+  forAll(ANY, ({her}) => {
     expect(
       allowanceFor(
         {...book, rows},
-        {...worker, level: 'met'},
+        {...her.student, level: 'met'},
         'semesterWeekday',
       ).kind,
     ).toBe('notPermitted');
@@ -64,44 +125,113 @@ test('a row of 0 hours is not permitted, even with extra hours', () => {
 });
 
 test('meeting the level never lowers the hours', () => {
-  forAll(ANY, ({worker, period}) => {
-    const [met, notMet] = ['met', 'notMet'].map(level => {
-      const allowance = allowanceFor(book, {...worker, level}, period);
-      return allowance.kind === 'unlimited' ? Infinity : (allowance.hours ?? 0);
-    });
-    expect(met).toBeGreaterThanOrEqual(notMet);
+  forAll(ANY, ({her: {student}, period}) => {
+    expect(hoursOf({...student, level: 'met'}, period)).toBeGreaterThanOrEqual(
+      hoursOf({...student, level: 'notMet'}, period),
+    );
   });
 });
 
-test('a bar never yields "within"', () => {
-  const today = fc.constantFrom('2026-04-01', '2026-12-01', '2027-03-01');
-  forAll({...ANY, today}, ({worker, period, offer, today: day}) => {
-    const bars = bansOnWork(book, worker, STAY, day);
-    fc.pre(bars.length > 0);
-    expect(judgeOffer(weekFor(book, worker), period, bars, offer)).toEqual({
-      kind: 'notPermitted',
-    });
+/** The fact sheet's table, written out again, with each open question answered against her. */
+function surelyFits({student, stay}, {weekday, weekend}) {
+  const {program, level, period, stage, extraHours} = student;
+  const fitsInAll = limit => weekday + weekend <= limit + 1e-9;
+  if (level !== 'met' && level !== 'notMet') {
+    return false;
+  }
+  if (program === 'language') {
+    return (
+      !!stay.entryDate &&
+      period !== 'vacation' &&
+      weekend === 0 &&
+      weekday <= (level === 'met' ? 20 : 10)
+    );
+  }
+  if (level === 'notMet') {
+    return fitsInAll(program === 'bachelor' ? 10 : 15);
+  }
+  if (program === 'graduate' && stage !== 'coursework') {
+    return fitsInAll(30);
+  }
+  return (
+    period === 'vacation' ||
+    weekday <= (program === 'bachelor' ? 25 : 30) + (extraHours ? 5 : 0)
+  );
+}
+
+test('an ordinary job is "within" exactly when the table and her answers make it so', () => {
+  forAll(
+    ANY,
+    ({her, job}) => {
+      const {kind} = judgeOffer(book, her, [{...job, kind: 'ordinary'}]);
+      expect(kind === 'within').toBe(
+        her.bans.length === 0 && surelyFits(her, job),
+      );
+    },
+    3000,
+  );
+});
+
+test('a ban or a barred job is never "within"', () => {
+  const barred = [
+    'construction',
+    'delivery',
+    'nightlife',
+    'tutoring',
+    'agency',
+  ];
+  forAll(ANY, ({her, job, other}) => {
+    fc.pre(her.bans.length > 0 || barred.includes(other.kind));
+    expect(judgeOffer(book, her, [job, other]).kind).toBe('notPermitted');
   });
 });
 
-test('more hours never turn "over" into "within"', () => {
-  forAll({...ANY, more: anyOffer}, ({worker, period, offer, more}) => {
-    const judge = offered =>
-      judgeOffer(weekFor(book, worker), period, [], offered);
-    const before = judge(offer);
-    fc.pre(before.over > 0);
-    const after = judge({
-      weekday: (offer.weekday ?? 0) + (more.weekday ?? 0),
-      weekend: (offer.weekend ?? 0) + (more.weekend ?? 0),
-    });
-    expect(['over', 'atLeastOver']).toContain(after.kind);
-    expect(after.over).toBeGreaterThanOrEqual(before.over);
+test('neither more hours nor splitting them between two jobs ever helps', () => {
+  forAll(ANY, ({her, job, other}) => {
+    const both = {
+      kind: job.kind,
+      weekday: job.weekday + other.weekday,
+      weekend: job.weekend + other.weekend,
+    };
+    const [less, whole, split] = [[job], [both], [job, other]].map(jobs =>
+      judgeOffer(book, her, jobs),
+    );
+    expect(GRAVITY[whole.kind]).toBeGreaterThanOrEqual(GRAVITY[less.kind]);
+    expect(GRAVITY[split.kind]).toBeGreaterThanOrEqual(GRAVITY[whole.kind]);
+    expect(split.over).toBe(split.kind === 'notPermitted' ? 0 : whole.over);
+  });
+});
+
+test('time passing never raises her hours, except when a wait ends', () => {
+  forAll(
+    {...ANY, today: anyDay(0, 800)},
+    ({her, period, today}) => {
+      fc.pre(today > her.stay.today);
+      const later = workCaseOf(book, her.stored, {...her.stay, today});
+      const banned = her.bans.some(({reason}) => reason !== 'waiting');
+      expect(
+        later.bans.length > 0 ? 0 : hoursOf(later.student, period),
+      ).toBeLessThanOrEqual(banned ? 0 : hoursOf(her.student, period));
+    },
+    2000,
+  );
+});
+
+test('tapping a lit choice changes nothing', () => {
+  forAll(ANY, ({her: {stored, stay, answers}}) => {
+    for (const [field, value] of Object.entries(answers)) {
+      expect(withAnswer(book, stored, stay, {[field]: value})).toEqual(answers);
+    }
   });
 });
 
 test('every answer starts with the permit and names only written conditions', () => {
-  forAll(ANY, ({worker, period}) => {
-    const ids = conditionsFor(worker, allowanceFor(book, worker, period), STAY);
+  forAll(ANY, ({her: {student, stay}, period}) => {
+    const ids = conditionsFor(
+      student,
+      allowanceFor(book, student, period),
+      stay,
+    );
     expect(ids[0]).toBe('permitFirst');
     expect(Object.keys(book.conditions)).toEqual(expect.arrayContaining(ids));
   });

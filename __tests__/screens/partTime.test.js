@@ -5,13 +5,17 @@ import {
   absent,
   launchWith,
   see,
+  seed,
   stored,
   tap,
+  ticked,
   type,
   wait,
 } from '../support/student';
 
 const ASK = 'Check with your school';
+
+const INVITE = 'Choose your Korean level';
 
 const open = (profile = {}) => launchWith(profile, 'part-time');
 
@@ -66,13 +70,13 @@ test('year 3 with TOPIK 3 has 10 in total', async () => {
   );
 });
 
-test('year 2 with TOPIK 3 is within, but not as a graduate', async () => {
+test('year 2 with TOPIK 3 is within, and is asked again as a graduate', async () => {
   await open({program: 'bachelor'});
   await tap('level-helper', 'year-lowerYears', 'certificate-topik', 'grade-3');
   await offer('24', '16');
   expect(see('offer-verdict')).toHaveTextContent('Within the limit');
   await tap('program-graduate');
-  expect(see('work-result')).toHaveTextContent('15 hours a week');
+  expect(see('work-result')).toHaveTextContent(INVITE);
 });
 
 test('a graduate with the extra hours, then at thesis stage', async () => {
@@ -81,7 +85,7 @@ test('a graduate with the extra hours, then at thesis stage', async () => {
   await offer('35,5', '0');
   expect(see('work-result')).toHaveTextContent('35 hours a week');
   expect(see('offer-verdict')).toHaveTextContent('0.5 hours over');
-  await tap('situation-thesisStage', 'period-vacation');
+  await tap('stage-thesis', 'period-vacation');
   await offer('２５', '10');
   expect(see('work-result')).toHaveTextContent('30 hours a week');
   expect(see('offer-verdict')).toHaveTextContent('5 hours over');
@@ -93,7 +97,7 @@ test('a language student waits through entry + 6 months', async () => {
   await tap('level-met');
   await offer('1', '');
   expect(see('work-answer')).toHaveTextContent(
-    /Not permitted.*through Wed, 1 Sep 2027.*20 hours a week/,
+    /Not permitted.*through Wed, 1 Sep 2027.*first day you may work.*Thu, 2 Sep 2027\.$/,
   );
   expect(see('offer-verdict')).toHaveTextContent('Not permitted');
   await wait(31_000);
@@ -115,8 +119,12 @@ test('a language student’s weekend is not covered', async () => {
   expect(see('offer-verdict')).toHaveTextContent('At least 2 hours over');
 });
 
-test('"Not sure" is the default, and gives a Korean question and 1345', async () => {
+test('the first view invites, and "Not sure" gives a Korean question and 1345', async () => {
   await open({program: 'bachelor'});
+  expect(see('work-result')).toHaveTextContent(INVITE);
+  expect(see('level-helper')).toBeVisible();
+  expect(absent('ask-school')).toBe(true);
+  await tap('level-unsure');
   await offer('1', '1');
   expect(see('work-result')).toHaveTextContent(ASK);
   expect(see('offer-verdict')).toHaveTextContent(ASK);
@@ -161,6 +169,12 @@ test('the answer is announced, and the notice leads to the rules and the permit'
   await open({program: 'graduate'});
   await tap('level-met');
   expect(see('work-answer')).toHaveProp('aria-live', 'polite');
+  expect(see('work-notice')).toHaveTextContent(
+    /3 Jul 2023, still in the 2026 manual/,
+  );
+  expect(see('work-conditions')).toHaveTextContent(
+    /manual of Mon, 16 Nov 2026/,
+  );
   const spoken =
     AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.some(
       ([text]) => text.startsWith('30 hours'),
@@ -170,6 +184,92 @@ test('the answer is announced, and the notice leads to the rules and the permit'
   expect(see('table-bachelor')).toHaveTextContent(
     /25 hours.*10 hours in total/,
   );
+  expect(see('table-language')).toHaveTextContent(/universities’ summaries/);
   await tap('open-work-permit');
   expect(see('procedure-detail')).toHaveTextContent(/Part-time work permit/);
+});
+
+test('"Get your permit first" leads to the procedure', async () => {
+  await open({program: 'bachelor'});
+  await tap('level-met', 'get-permit');
+  expect(see('procedure-detail')).toHaveTextContent(/Part-time work permit/);
+});
+
+test.each([
+  [
+    {program: 'language', entryDate: '2026-12-01', expiryDate: '2027-06-01'},
+    [],
+    /Not permitted.*Wed, 2 Jun 2027.*stay ends before that, on Tue, 1 Jun/,
+  ],
+  [{studiesEndDate: '2027-01-06'}, [], /25 hours/],
+  [{studiesEndDate: '2027-01-05'}, [], /Not permittedYour studies have ended/],
+  [
+    {studiesEndDate: '2026-12-20'},
+    [ticked('job-seeker', '2026-12-22')],
+    /Not permitted/,
+  ],
+  [
+    {studiesEndDate: '2026-12-20'},
+    [ticked('study-change', '2026-12-22')],
+    /25 hours/,
+  ],
+  [{permitEndDate: '2027-01-05'}, [], /25 hours.*Your permit has ended/],
+  [{expiryDate: '2027-01-06'}, [], /25 hours/],
+  [
+    {expiryDate: '2027-01-02'},
+    [{...ticked('extension', '2027-01-02'), forDate: '2027-01-02'}],
+    /Check with your school.*pending/,
+  ],
+  [
+    {expiryDate: '2027-01-02'},
+    [{...ticked('extension', '2027-01-03'), forDate: '2027-01-02'}],
+    /Not permitted/,
+  ],
+])('her stay shows in the answer: %j %j', async (profile, ticks, answer) => {
+  seed('procedureStates', ticks);
+  await open({program: 'bachelor', ...profile});
+  await tap('level-met');
+  expect(see('work-answer')).toHaveTextContent(answer);
+});
+
+describe('the helper', () => {
+  test('asks an English-track student for a score, and not for her year', async () => {
+    await open({program: 'bachelor'});
+    await tap('level-helper', 'certificate-english');
+    expect(screen.getByText(/Do you hold one of these scores/)).toBeVisible();
+    expect(absent('year-lowerYears')).toBe(true);
+    await tap('grade-0');
+    expect(see('work-result')).toHaveTextContent('10 hours a week');
+  });
+
+  test('asks for the year only when it decides', async () => {
+    await open({program: 'bachelor'});
+    await tap('level-helper', 'certificate-topik', 'grade-4');
+    expect(see('work-result')).toHaveTextContent('25 hours a week');
+    expect(absent('year-lowerYears')).toBe(true);
+    await tap('grade-3');
+    expect(see('level-finding')).toHaveTextContent(/Which year are you in/);
+    expect(see('work-result')).toHaveTextContent(INVITE);
+  });
+
+  test('drops no answer when a lit choice is tapped, or another certificate looked at', async () => {
+    await open({program: 'graduate'});
+    await tap('level-helper', 'certificate-topik', 'grade-5');
+    await tap(
+      'certificate-topik',
+      'level-met',
+      'program-graduate',
+      'certificate-kiip',
+      'certificate-topik',
+    );
+    expect(see('grade-5')).toBeChecked();
+    expect(see('work-result')).toHaveTextContent('30 hours a week');
+  });
+
+  test('asks a language student for no grade that settles nothing', async () => {
+    await open({program: 'language'});
+    await tap('level-helper', 'certificate-sejong');
+    expect(absent('grade-1')).toBe(true);
+    expect(see('work-result')).toHaveTextContent(ASK);
+  });
 });

@@ -1,3 +1,4 @@
+import {NO_ANSWERS} from '../../src/models/workAnswers';
 import {editProfile} from '../../src/redux/editTasks';
 import {editStay} from '../../src/redux/stayTasks';
 import {saveChanges} from '../../src/redux/storageTasks';
@@ -29,7 +30,7 @@ const DEFAULT_PROFILE = {
   updatedAt: null,
 };
 const UNNAMED_TERM = {id: 'spring', name: '', scale: 4.5, createdAt: null};
-const ROW_TABLES = TABLE_NAMES.filter(name => name !== 'profile');
+const ROW_TABLES = TABLE_NAMES.filter(name => Array.isArray(SAMPLE[name]));
 
 const sideCopies = name =>
   [...phone.storage]
@@ -129,7 +130,8 @@ describe('a wrong shape', () => {
   test.each(TABLE_NAMES)('of %s costs that table only', async name => {
     for (const text of SHAPES) {
       expect(await salvage(name, text)).toEqual(
-        name === 'profile' ? DEFAULT_PROFILE : withRows(name, []),
+        {profile: DEFAULT_PROFILE, workAnswers: NO_ANSWERS}[name] ??
+          withRows(name, []),
       );
     }
   });

@@ -17,14 +17,14 @@ test('fields and rows from a newer release are no damage, and survive a write', 
   const newer = Object.fromEntries(
     TABLE_NAMES.map(name => [
       name,
-      name === 'profile'
+      !Array.isArray(SAMPLE[name])
         ? {...LATER}
         : [...SAMPLE[name].map(() => LATER), ...(LATER_ROWS[name] ?? [])],
     ]),
   );
   const withSample = name =>
     name === 'profile'
-      ? {...SAMPLE.profile, ...LATER}
+      ? {...SAMPLE[name], ...LATER}
       : newer[name].map((row, index) => ({...SAMPLE[name][index], ...row}));
   storeSample(
     Object.fromEntries(

@@ -2,10 +2,10 @@ import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {openDialer} from '../managers/dialer';
 import {layout} from '../styles/layout';
-import {useAnnouncement} from './announcement';
 import {Banner} from './banner';
 import {Button} from './button';
 import {CopyButton} from './copyButton';
+import {LiveRegion} from './liveRegion';
 import {useWording} from './wording';
 
 interface Props {
@@ -19,9 +19,9 @@ export function CallButton({number, prominent, copyable}: Props): ReactElement {
   const {t} = useWording();
   const [refused, setRefused] = useState(false);
   const refusal = refused ? t('contacts.cannotCall', {number}) : undefined;
-  useAnnouncement(refusal);
+
   return (
-    <View style={layout.stack}>
+    <View style={layout.tightStack}>
       <View style={layout.wrapRow}>
         <View style={layout.grow}>
           <Button
@@ -36,11 +36,9 @@ export function CallButton({number, prominent, copyable}: Props): ReactElement {
           <CopyButton text={number} testID={`copy-${number}`} />
         )}
       </View>
-      {refused && (
-        <View role="alert" aria-live="polite">
-          <Banner accent="prepare" icon="alert" text={refusal} />
-        </View>
-      )}
+      <LiveRegion spoken={refusal}>
+        {refused && <Banner accent="prepare" icon="alert" text={refusal} />}
+      </LiveRegion>
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   ToastConfig,
@@ -7,8 +7,8 @@ import Toast, {
 } from 'react-native-toast-message';
 import {layout} from '../styles/layout';
 import {SIZE} from '../styles/sizes';
-import {useAnnouncement} from './announcement';
 import {Banner} from './banner';
+import {LiveRegion} from './liveRegion';
 
 function ToastBanner({
   type,
@@ -16,12 +16,12 @@ function ToastBanner({
   isVisible,
 }: ToastConfigParams<unknown>): ReactElement {
   const text = isVisible ? text1 : undefined;
-  useAnnouncement(text);
+
   const failure = type === 'error';
   return (
-    <View
+    <LiveRegion
       role="status"
-      aria-live="polite"
+      spoken={text}
       style={[layout.column, styles.margins]}>
       {text !== undefined && (
         <Banner
@@ -31,7 +31,7 @@ function ToastBanner({
           text={text}
         />
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

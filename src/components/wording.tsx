@@ -4,7 +4,7 @@ import {createContext, ReactElement, ReactNode, use, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {i18n} from '../managers/translator';
 import {inLanguage, Language, Translated} from '../models/language';
-import {spellDay} from '../rules/spelling';
+import {spellDay, spellFigure} from '../rules/spelling';
 import {CalendarDay} from '../utils/calendarDay';
 
 export interface Wording {
@@ -13,6 +13,7 @@ export interface Wording {
   /** Bundled content in this language. */
   pick: <T>(text: Translated<T>) => T;
   spell: (day: CalendarDay) => string;
+  figure: (value: number | string) => string;
 }
 
 const WordingContext = createContext<Wording | null>(null);
@@ -35,6 +36,7 @@ export function WordingProvider({
       t: weakMapMemoize(t),
       pick: text => inLanguage(text, language),
       spell: day => spellDay(day, language),
+      figure: value => spellFigure(value, language),
     }),
     [language, t],
   );

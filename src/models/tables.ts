@@ -4,6 +4,7 @@ import {Language} from './language';
 import {ProcedureState} from './procedure';
 import {blankProfile, Profile} from './profile';
 import {ReminderSetting} from './reminder';
+import {NO_ANSWERS, WorkAnswers} from './workAnswers';
 
 /** Everything that a student stores. */
 export interface Tables {
@@ -11,6 +12,7 @@ export interface Tables {
   reminderSettings: ReminderSetting[];
   procedureStates: ProcedureState[];
   checklistStates: ChecklistState[];
+  workAnswers: WorkAnswers;
   gpaTerms: GpaTerm[];
   gpaCourses: GpaCourse[];
 }
@@ -25,6 +27,7 @@ export const blankTables = (language: Language): Tables => ({
   reminderSettings: [],
   procedureStates: [],
   checklistStates: [],
+  workAnswers: NO_ANSWERS,
   gpaTerms: [],
   gpaCourses: [],
 });

@@ -60,6 +60,26 @@ export interface RequiredLevel {
   sejongIntermediate: number | null;
 }
 
+export const JOB_KINDS = [
+  'ordinary',
+  'manufacturing',
+  'construction',
+  'delivery',
+  'nightlife',
+  'tutoring',
+  'agency',
+  'teaching',
+  'other',
+] as const;
+
+export type JobKind = (typeof JOB_KINDS)[number];
+
+export interface JobRule {
+  ruling: 'hoursDecide' | 'needsKorean' | 'barred' | 'askSchool';
+  name: Translated;
+  reason: Translated;
+}
+
 export interface WorkRulebook {
   referenceDate: CalendarDay;
   conditionsDate: CalendarDay;
@@ -71,11 +91,13 @@ export interface WorkRulebook {
     thesisHoursLevelMet: number;
     thesisHoursLevelNotMet: number;
     waitMonths: number;
+    factoryKoreanLevel: number;
     minAttendancePercent: number;
     minGradeAverage: string;
   };
   sourceLines: Record<SourceId, Translated>;
   conditions: Record<ConditionId, Translated>;
+  jobs: Record<JobKind, JobRule>;
   barredJobs: Translated<string[]>;
   penalties: Translated<string[]>;
   laterChanges: Translated<string[]>;

@@ -2,10 +2,14 @@ import {nanoid} from '@reduxjs/toolkit';
 import {GpaCourse, storedTerm} from '../models/gpa';
 import {Profile} from '../models/profile';
 import {StayDetails} from '../models/stay';
+import {WorkAnswers} from '../models/workAnswers';
+import {bundledWorkRules} from '../repositories/content';
 import {enterGrade} from '../rules/gpa';
+import {withAnswer} from '../rules/workMemory';
 import {tableEdits} from './reducers/tablesSlice';
 import {undoEvents, UndoOffer} from './reducers/undoSlice';
 import {dismissDeliveredReminders} from './reminderTasks';
+import {selectStayFacts} from './selectors';
 import {Task} from './state';
 import {eraseStorage, whenSaved} from './storageTasks';
 
@@ -35,6 +39,22 @@ export const undoably =
     const before = getState().tables;
     edit();
     dispatch(undoEvents.offered({message, before}));
+  };
+
+export const answerWork =
+  (answer: Partial<WorkAnswers>): Task =>
+  (dispatch, getState) => {
+    const state = getState();
+    dispatch(
+      tableEdits.workAnswered(
+        withAnswer(
+          bundledWorkRules(),
+          state.tables.workAnswers,
+          selectStayFacts(state),
+          answer,
+        ),
+      ),
+    );
   };
 
 export const addCourse = (termId: string) =>

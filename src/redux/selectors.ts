@@ -13,9 +13,11 @@ import {ProcedureId} from '../models/procedure';
 import {Profile} from '../models/profile';
 import {ReminderPermission, TEST_REMINDER_ID} from '../models/reminder';
 import {DATE_FIELDS, StayDates, StayFacts} from '../models/stay';
+import {bundledWorkRules} from '../repositories/content';
 import {dutiesOf} from '../rules/duties';
 import {planReminders} from '../rules/reminderPlan';
 import {Progress, progressOf} from '../rules/ticks';
+import {workCaseOf} from '../rules/workCase';
 import {CalendarDay, timeOfDay} from '../utils/calendarDay';
 import {TrackerState} from './state';
 
@@ -92,6 +94,11 @@ export const selectItemProgress = (
     : selectItemState(state, id).checked
       ? 'done'
       : 'open';
+
+export const selectWorkCase = createSelector(
+  [(state: TrackerState) => state.tables.workAnswers, selectStayFacts],
+  (answers, stay) => workCaseOf(bundledWorkRules(), answers, stay),
+);
 
 /** What the system holds for later, earliest first. */
 export const selectPendingReminders = createSelector(

@@ -8,9 +8,10 @@ import {selectLanguage} from './selectors';
 import {Task, TrackerState} from './state';
 
 // Writing stops at the first failure, and this order makes what is left safe:
-// a tick goes before the date that outdates it, courses before their term.
+// ticks and answers go before the profile that outdates them, courses before their term.
 const WRITE_ORDER: TableName[] = [
   'procedureStates',
+  'workAnswers',
   'profile',
   'reminderSettings',
   'checklistStates',

@@ -5,6 +5,7 @@ import {storedProcedureState} from '../models/procedure';
 import {storedProfile} from '../models/profile';
 import {storedReminderSetting} from '../models/reminder';
 import {blankTables, TableGroup, TableName, Tables} from '../models/tables';
+import {storedWorkAnswers} from '../models/workAnswers';
 import {RowFormat, salvageObject, salvageRows} from './salvage';
 import {readTable} from './tableStorage';
 
@@ -33,6 +34,7 @@ const FORMATS: Record<TableName, RowFormat & {group: TableGroup; id?: string}> =
       schema: storedChecklistState,
       id: 'itemId',
     },
+    workAnswers: {group: 'stay', schema: storedWorkAnswers},
     gpaTerms: {group: 'gpa', schema: storedTerm, id: 'id'},
     gpaCourses: {group: 'gpa', schema: storedCourse, id: 'id'},
   };

@@ -1,70 +1,75 @@
 import {Program} from '../models/profile';
+import {LevelAnswer, Student, YEARS} from '../models/workAnswers';
 import {LevelGroup, WorkRulebook} from '../models/workRule';
-import {LevelAnswer} from './workHours';
-
-export const CERTIFICATES = [
-  'topik',
-  'kiip',
-  'sejong',
-  'english',
-  'none',
-] as const;
-
-export type Certificate = (typeof CERTIFICATES)[number];
-
-export interface LevelEvidence {
-  year: 'lowerYears' | 'upperYears' | null;
-  certificate: Certificate | null;
-  /** TOPIK level, KIIP stage or Sejong intermediate course; for English, 1 with a qualifying score. 0 is below all. */
-  grade: number | null;
-}
-
-export const NO_EVIDENCE: LevelEvidence = {
-  year: null,
-  certificate: null,
-  grade: null,
-};
 
 export interface LevelFinding {
-  level: LevelAnswer;
-  group: LevelGroup;
-  certificate: Certificate;
+  /** Null while it waits for her year. */
+  level: LevelAnswer | null;
+  /** Each group that she may be in. */
+  groups: readonly LevelGroup[];
 }
 
-/** Null where the sources give this certificate no bar for this group. */
-function requiredGrade(
+const groupsOf = (program: Program): readonly LevelGroup[] =>
+  program === 'bachelor' ? YEARS : [program];
+
+/** Null while her certificate or its grade is missing. */
+function levelIn(
   book: WorkRulebook,
   group: LevelGroup,
-  certificate: Exclude<Certificate, 'none'>,
-): number | null {
-  const required = book.levels[group];
-  return {
-    topik: required.topik,
-    kiip: required.kiipStage,
-    sejong: required.sejongIntermediate,
+  student: Student,
+): LevelAnswer | null {
+  const {certificate} = student;
+  if (!certificate || certificate === 'none') {
+    return certificate && 'notMet';
+  }
+  const {topik, kiipStage, sejongIntermediate} = book.levels[group];
+  const required = {
+    topik,
+    kiip: kiipStage,
+    sejong: sejongIntermediate,
     english: group === 'language' ? null : 1,
   }[certificate];
+  const grade = student[certificate];
+  if (required === null) {
+    return 'unsure';
+  }
+  return grade === null ? null : grade >= required ? 'met' : 'notMet';
 }
 
-/** Null until the evidence is complete. */
+/** What her certificate shows. Null until she has named it and its grade. */
 export function assessLevel(
   book: WorkRulebook,
-  program: Program,
-  evidence: LevelEvidence,
+  student: Student,
 ): LevelFinding | null {
-  const {certificate, grade} = evidence;
-  const group = program === 'bachelor' ? evidence.year : program;
-  if (!group || !certificate) {
-    return null;
+  const {program, year} = student;
+  const groups = program === 'bachelor' && year ? [year] : groupsOf(program);
+  const [level, other = level] = groups.map(group =>
+    levelIn(book, group, student),
+  );
+  return level ? {level: level === other ? level : null, groups} : null;
+}
+
+export const gradeMatters = (book: WorkRulebook, student: Student): boolean =>
+  student.certificate !== null &&
+  !assessLevel(book, {...student, [student.certificate]: null});
+
+export const yearMatters = (book: WorkRulebook, student: Student): boolean =>
+  student.program === 'bachelor' &&
+  student.certificate !== 'english' &&
+  !assessLevel(book, {...student, year: null})?.level;
+
+/** Null if unknown: "met" may rest on a lower level, or on English. */
+export function holdsKoreanLevel(
+  student: Student,
+  needed: number,
+): boolean | null {
+  const {certificate, level} = student;
+  const grade =
+    certificate === 'topik' || certificate === 'kiip'
+      ? student[certificate]
+      : null;
+  if (grade !== null) {
+    return grade >= needed;
   }
-  if (certificate === 'none') {
-    return {level: 'notMet', group, certificate};
-  }
-  const required = requiredGrade(book, group, certificate);
-  if (required === null) {
-    return {level: 'unsure', group, certificate};
-  }
-  return grade === null
-    ? null
-    : {level: grade >= required ? 'met' : 'notMet', group, certificate};
+  return level === 'notMet' ? false : null;
 }

@@ -112,11 +112,14 @@ export function mayBeCorrection(facts: StayFacts, id: ProcedureId): boolean {
 export const statusChangedFor = (
   facts: StayFacts,
   studiesEnd: CalendarDay,
+  changes: ProcedureId[] = STATUS_CHANGES,
 ): boolean =>
-  STATUS_CHANGES.map(id => tickOfThisStay(facts, id)).some(
-    tick =>
-      tick?.forDate === studiesEnd || (tick?.day && studiesEnd <= tick.day),
-  );
+  changes
+    .map(id => tickOfThisStay(facts, id))
+    .some(
+      tick =>
+        tick?.forDate === studiesEnd || (tick?.day && studiesEnd <= tick.day),
+    );
 
 export const permitHasEnded = (facts: StayFacts): boolean =>
   facts.permitEndDate

@@ -1,11 +1,9 @@
-import {StayDates} from '../models/stay';
+import {StayFacts} from '../models/stay';
+import {Student} from '../models/workAnswers';
 import {WorkRulebook} from '../models/workRule';
 import {addMonths, CalendarDay} from '../utils/calendarDay';
-import {isInSituation, Worker} from './workHours';
-
-export type WorkBan =
-  | {reason: 'expired' | 'lowAttendance' | 'lowGrades' | 'pastRegularPeriod'}
-  | {reason: 'waiting'; through: CalendarDay};
+import {progressOf, statusChangedFor, tickOf} from './ticks';
+import {isInSituation} from './workHours';
 
 const BARRING_SITUATIONS = [
   'lowAttendance',
@@ -13,28 +11,64 @@ const BARRING_SITUATIONS = [
   'pastRegularPeriod',
 ] as const;
 
-/** Everything that forbids work today. An expired stay does so whatever the program. */
+export type WorkBan =
+  | {reason: 'expired' | 'studiesEnded' | (typeof BARRING_SITUATIONS)[number]}
+  | {
+      reason: 'waiting';
+      through: CalendarDay;
+      stayEndsFirst: CalendarDay | null;
+    };
+
+const hasExpired = ({expiryDate, today}: StayFacts): boolean =>
+  expiryDate !== null && today > expiryDate;
+
+/** Her expiry has passed, but she applied in time. The sources do not say whether she may work. */
+export function awaitsExtension(stay: StayFacts): boolean {
+  const appliedOn = tickOf(stay, 'extension')?.day;
+  return (
+    hasExpired(stay) &&
+    progressOf(stay, 'extension') === 'applied' &&
+    !hasExpired({...stay, today: appliedOn ?? stay.today})
+  );
+}
+
+function studiesHaveEnded(stay: StayFacts): boolean {
+  const {studiesEndDate: lastDay, entryDate, today} = stay;
+  return (
+    lastDay !== null &&
+    lastDay < today &&
+    lastDay >= (entryDate ?? '') &&
+    // A job seeker is no longer a student.
+    !statusChangedFor(stay, lastDay, ['study-change'])
+  );
+}
+
+/** Everything that forbids work today. */
 export function bansOnWork(
   book: WorkRulebook,
-  worker: Worker | null,
-  {entryDate, expiryDate}: StayDates,
-  today: CalendarDay,
+  student: Student | null,
+  stay: StayFacts,
 ): WorkBan[] {
-  const bars: WorkBan[] =
-    expiryDate && today > expiryDate ? [{reason: 'expired'}] : [];
-  if (!worker) {
-    return bars;
+  const {entryDate, expiryDate, today} = stay;
+  const bans: WorkBan[] = [];
+  if (hasExpired(stay) && !awaitsExtension(stay)) {
+    bans.push({reason: 'expired'});
   }
-  bars.push(
-    ...BARRING_SITUATIONS.filter(reason => isInSituation(worker, reason)).map(
-      reason => ({reason}),
-    ),
-  );
-  if (worker.program === 'language' && entryDate) {
-    const through = addMonths(entryDate, book.limits.waitMonths);
-    if (today <= through) {
-      bars.push({reason: 'waiting', through});
+  if (studiesHaveEnded(stay)) {
+    bans.push({reason: 'studiesEnded'});
+  }
+  for (const reason of BARRING_SITUATIONS) {
+    if (student && isInSituation(student, reason)) {
+      bans.push({reason});
     }
   }
-  return bars;
+  if (student?.program === 'language' && entryDate) {
+    const through = addMonths(entryDate, book.limits.waitMonths);
+    const stayEndsFirst =
+      expiryDate && expiryDate <= through ? expiryDate : null;
+    if (today <= through) {
+      bans.push({reason: 'waiting', through, stayEndsFirst});
+    }
+  }
+  return bans;
 }

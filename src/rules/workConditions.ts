@@ -1,12 +1,13 @@
 import {StayDates} from '../models/stay';
+import {Student} from '../models/workAnswers';
 import {ConditionId} from '../models/workRule';
-import {Allowance, isInSituation, isSharedTotal, Worker} from './workHours';
+import {Allowance, atThesis, isSharedTotal} from './workHours';
 
 function programConditions(
-  worker: Worker,
+  student: Student,
   {entryDate}: StayDates,
 ): ConditionId[] {
-  if (worker.program === 'language') {
+  if (student.program === 'language') {
     return [
       entryDate ? 'waitFromChange' : 'waitFromEntry',
       'attendance',
@@ -14,7 +15,7 @@ function programConditions(
     ];
   }
   return [
-    isInSituation(worker, 'thesisStage') ? 'thesisOnTrack' : 'visitingWait',
+    atThesis(student) ? 'thesisOnTrack' : 'visitingWait',
     'grades',
     'degreePermit',
   ];
@@ -22,7 +23,7 @@ function programConditions(
 
 /** The conditions that go with one answer, the permit first. */
 export function conditionsFor(
-  worker: Worker,
+  student: Student,
   allowance: Allowance,
   stay: StayDates,
 ): ConditionId[] {
@@ -32,7 +33,7 @@ export function conditionsFor(
   return [
     'permitFirst',
     ...(ofHours ? [ofHours] : []),
-    ...programConditions(worker, stay),
+    ...programConditions(student, stay),
     'newEmployer',
     'barredJobs',
   ];

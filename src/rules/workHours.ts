@@ -1,29 +1,9 @@
 import {Program} from '../models/profile';
+import {Student} from '../models/workAnswers';
 import {Period, WorkRule, WorkRulebook} from '../models/workRule';
 
-export type LevelAnswer = 'met' | 'notMet' | 'unsure';
-
-export interface Situation {
-  extraHours: boolean;
-  lowAttendance: boolean;
-  lowGrades: boolean;
-  pastRegularPeriod: boolean;
-  thesisStage: boolean;
-}
-
-export const NO_SITUATION: Situation = {
-  extraHours: false,
-  lowAttendance: false,
-  lowGrades: false,
-  pastRegularPeriod: false,
-  thesisStage: false,
-};
-
-export interface Worker {
-  program: Program;
-  level: LevelAnswer;
-  situation: Situation;
-}
+export type Situation =
+  'extraHours' | 'lowAttendance' | 'lowGrades' | 'pastRegularPeriod';
 
 export type Allowance =
   | {kind: 'hours'; hours: number; sharedTotal: boolean; row: WorkRule}
@@ -44,38 +24,37 @@ const findWorkRule = (
       row.period === period,
   );
 
+export const atThesis = ({program, stage}: Student): boolean =>
+  program === 'graduate' && stage === 'thesis';
+
 /** The situation questions that can change this student's answer. */
-export function relevantSituations({
-  program,
-  level,
-  situation,
-}: Worker): (keyof Situation)[] {
+export function relevantSituations(student: Student): Situation[] {
+  const {program, level} = student;
   if (program === 'language') {
     return ['lowAttendance'];
   }
-  const atThesis = program === 'graduate' && situation.thesisStage;
   return [
     'lowGrades',
-    program === 'bachelor' ? 'pastRegularPeriod' : 'thesisStage',
-    ...(level === 'met' && !atThesis ? (['extraHours'] as const) : []),
+    ...(program === 'bachelor' ? (['pastRegularPeriod'] as const) : []),
+    ...(level === 'met' && !atThesis(student) ? (['extraHours'] as const) : []),
   ];
 }
 
 /** A switch left on under another program or level counts for nothing. */
-export const isInSituation = (worker: Worker, key: keyof Situation): boolean =>
-  worker.situation[key] && relevantSituations(worker).includes(key);
+export const isInSituation = (student: Student, key: Situation): boolean =>
+  student[key] && relevantSituations(student).includes(key);
 
 /** The table's answer for one period, before anything that bars work. */
 export function allowanceFor(
   book: WorkRulebook,
-  worker: Worker,
+  student: Student,
   period: Period,
 ): Allowance {
-  if (worker.level === 'unsure') {
+  if (student.level === null || student.level === 'unsure') {
     return {kind: 'unknown', reason: 'levelUnsure'};
   }
-  const met = worker.level === 'met';
-  const row = findWorkRule(book, worker.program, met, period);
+  const met = student.level === 'met';
+  const row = findWorkRule(book, student.program, met, period);
   if (!row) {
     return {kind: 'unknown', reason: 'noRow'};
   }
@@ -83,7 +62,7 @@ export function allowanceFor(
     return {kind: 'notPermitted', row};
   }
   const {limits} = book;
-  if (isInSituation(worker, 'thesisStage')) {
+  if (atThesis(student)) {
     const cap = met
       ? limits.thesisHoursLevelMet
       : limits.thesisHoursLevelNotMet;
@@ -94,7 +73,7 @@ export function allowanceFor(
     return {kind: 'unlimited', row};
   }
   const extra =
-    period === 'semesterWeekday' && isInSituation(worker, 'extraHours');
+    period === 'semesterWeekday' && isInSituation(student, 'extraHours');
   return {
     kind: 'hours',
     hours: row.weeklyHours + (extra ? limits.extraWeekdayHours : 0),
@@ -105,10 +84,10 @@ export function allowanceFor(
 
 export type WorkWeek = Record<Period, Allowance>;
 
-export const weekFor = (book: WorkRulebook, worker: Worker): WorkWeek => ({
-  semesterWeekday: allowanceFor(book, worker, 'semesterWeekday'),
-  weekend: allowanceFor(book, worker, 'weekend'),
-  vacation: allowanceFor(book, worker, 'vacation'),
+export const weekFor = (book: WorkRulebook, student: Student): WorkWeek => ({
+  semesterWeekday: allowanceFor(book, student, 'semesterWeekday'),
+  weekend: allowanceFor(book, student, 'weekend'),
+  vacation: allowanceFor(book, student, 'vacation'),
 });
 
 export const isSharedTotal = (allowance: Allowance): boolean =>

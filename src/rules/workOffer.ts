@@ -1,86 +1,110 @@
-import {Big} from 'big.js';
-import {Period} from '../models/workRule';
-import {NumberRange} from '../utils/typedText';
+import {Student} from '../models/workAnswers';
+import {JOB_KINDS, JobKind, JobRule, WorkRulebook} from '../models/workRule';
+import {holdsKoreanLevel} from './koreanLevel';
+import {countHours, HoursCount, JobHours} from './offerHours';
 import {WorkBan} from './workBans';
-import {Allowance, isSharedTotal, WorkWeek} from './workHours';
+import {OpenQuestion, WorkCase} from './workCase';
 
-export const OFFER_RANGES = {
-  weekday: {min: 0, max: 5 * 24},
-  weekend: {min: 0, max: 2 * 24},
-} satisfies Record<string, NumberRange>;
-
-/** Hours a week across all jobs; null where nothing was entered. */
-export type Offer = Record<keyof typeof OFFER_RANGES, number | null>;
-
-export interface OfferPart {
-  days: 'weekday' | 'weekend' | 'wholeWeek';
-  hours: number;
-  /** Null where the table does not cover these days. */
-  over: number | null;
+export interface Job extends JobHours {
+  kind: JobKind | null;
 }
 
-export type OfferVerdict =
-  | {kind: 'notPermitted'}
-  | {kind: 'within' | 'unknown'; parts: OfferPart[]}
-  | {kind: 'over' | 'atLeastOver'; over: number; parts: OfferPart[]};
+export type OfferReason =
+  | {about: 'job'; kind: JobKind}
+  | {about: 'ban'; ban: WorkBan}
+  | {
+      about:
+        | OpenQuestion
+        | 'oneWorkplace'
+        | 'anyLevel'
+        | 'levelUnsure'
+        | 'awaitsExtension';
+    };
 
-const sum = (values: (number | null)[]): number =>
-  values
-    .reduce((total: Big, value) => total.plus(value ?? 0), Big(0))
-    .toNumber();
+export interface OfferVerdict extends HoursCount {
+  kind:
+    'notPermitted' | 'over' | 'atLeastOver' | 'unknown' | 'depends' | 'within';
+  reasons: OfferReason[];
+}
 
-function hoursOver(hours: number, allowance: Allowance): number | null {
-  switch (allowance.kind) {
-    case 'hours':
-      return Math.max(0, sum([hours, -allowance.hours]));
-    case 'unlimited':
-      return 0;
-    case 'notPermitted':
-      return hours;
-    case 'unknown':
-      return null;
+function rulingOn(
+  book: WorkRulebook,
+  student: Student,
+  kind: JobKind,
+): JobRule['ruling'] {
+  const {ruling} = book.jobs[kind];
+  if (ruling !== 'needsKorean') {
+    return ruling;
   }
+  const holds = holdsKoreanLevel(student, book.limits.factoryKoreanLevel);
+  return holds === null ? 'askSchool' : holds ? 'hoursDecide' : 'barred';
 }
 
-function splitOffer(
-  week: WorkWeek,
-  period: Period,
-  {weekday, weekend}: Offer,
-): OfferPart[] {
-  const part = (
-    days: OfferPart['days'],
-    hours: number,
-    allowance: Allowance,
-  ): OfferPart => ({
-    days,
-    hours,
-    over: hoursOver(hours, allowance),
-  });
-  const main = period === 'vacation' ? week.vacation : week.semesterWeekday;
-  if (period === 'vacation' || main.kind === 'unknown' || isSharedTotal(main)) {
-    return [part('wholeWeek', sum([weekday, weekend]), main)];
-  }
-  return [
-    ...(weekday === null ? [] : [part('weekday', weekday, main)]),
-    // No weekend hours need no weekend rule.
-    ...(weekend ? [part('weekend', weekend, week.weekend)] : []),
-  ];
-}
+const when = (holds: boolean, reason: OfferReason): OfferReason[] =>
+  holds ? [reason] : [];
 
+/** One verdict for all her jobs: the gravest that applies. */
 export function judgeOffer(
-  week: WorkWeek,
-  period: Period,
-  bars: WorkBan[],
-  offer: Offer,
+  book: WorkRulebook,
+  {student, bans, questions, awaitsExtension}: WorkCase & {student: Student},
+  jobs: Job[],
 ): OfferVerdict {
-  if (bars.length > 0) {
-    return {kind: 'notPermitted'};
+  const jobsThat = (ruling: JobRule['ruling']): OfferReason[] =>
+    JOB_KINDS.filter(
+      kind =>
+        jobs.some(job => job.kind === kind) &&
+        rulingOn(book, student, kind) === ruling,
+    ).map(kind => ({about: 'job', kind}));
+  const workplaces = jobs.filter(job => job.kind || job.weekday || job.weekend);
+  const refusals = [
+    ...bans.map((ban): OfferReason => ({about: 'ban', ban})),
+    ...when(student.program === 'language' && workplaces.length > 1, {
+      about: 'oneWorkplace',
+    }),
+    ...jobsThat('barred'),
+  ];
+  if (refusals.length > 0) {
+    return {kind: 'notPermitted', reasons: refusals, parts: [], over: 0};
   }
-  const parts = splitOffer(week, period, offer);
-  const uncovered = parts.some(part => part.over === null);
-  const over = sum(parts.map(part => part.over));
+
+  // Without a level, only hours that are over at the best level can be judged.
+  const levelKnown = student.level === 'met' || student.level === 'notMet';
+  const atBest: Student = levelKnown ? student : {...student, level: 'met'};
+  const count = countHours(book, atBest, jobs);
+  const {over} = count;
+  const parts = levelKnown ? count.parts : [];
+  const uncovered = count.parts.some(part => part.over === null);
+  const unanswered = questions
+    .filter(
+      id =>
+        id !== 'stage' ||
+        countHours(book, {...atBest, stage: 'thesis'}, jobs).over > over,
+    )
+    .map(about => ({about}));
+  const doubts = [
+    ...when(awaitsExtension, {about: 'awaitsExtension'}),
+    ...jobsThat('askSchool'),
+    ...when(student.level === 'unsure', {about: 'levelUnsure'}),
+  ];
+  const reasons = [
+    ...when(over > 0 && !levelKnown, {about: 'anyLevel'}),
+    ...doubts,
+    ...unanswered,
+  ];
+  const verdict = (kind: OfferVerdict['kind']): OfferVerdict => ({
+    kind,
+    reasons,
+    parts,
+    over,
+  });
+
   if (over > 0) {
-    return {kind: uncovered ? 'atLeastOver' : 'over', over, parts};
+    return verdict(levelKnown && !uncovered ? 'over' : 'atLeastOver');
   }
-  return {kind: uncovered ? 'unknown' : 'within', parts};
+  if (uncovered || doubts.length > 0) {
+    return verdict('unknown');
+  }
+  return unanswered.length > 0
+    ? verdict('depends')
+    : {...verdict('within'), reasons: jobsThat('hoursDecide')};
 }

@@ -1,4 +1,5 @@
-import {editProfile} from '../../../src/redux/editTasks';
+import {NO_ANSWERS} from '../../../src/models/workAnswers';
+import {answerWork, editProfile} from '../../../src/redux/editTasks';
 import {markProcedure} from '../../../src/redux/stayTasks';
 import {tableEdits} from '../../../src/redux/reducers/tablesSlice';
 import {phone} from '../../support/fakePhone';
@@ -39,6 +40,12 @@ export const SAMPLE = {
     },
     {itemId: 'get-phone', checked: true, note: '', moveInDate: null},
   ],
+  workAnswers: {
+    ...NO_ANSWERS,
+    answeredFor: 'bachelor',
+    semester: '2027-03-01',
+    level: 'notMet',
+  },
   gpaTerms: [
     {id: 'spring', name: 'Spring', scale: 4.3, createdAt: AT},
     {id: 'autumn', name: 'Autumn', scale: 4, createdAt: AT},
@@ -77,6 +84,7 @@ export const EDITS = {
     itemId: 'get-visa',
     checked: true,
   }),
+  workAnswers: answerWork({lowGrades: true}),
   gpaTerms: tableEdits.termAdded({
     id: 'winter',
     name: 'Winter',

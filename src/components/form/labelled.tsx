@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {layout} from '../../styles/layout';
 import {SIZE} from '../../styles/sizes';
 import {themedSheet} from '../../styles/theme';
-import {useAnnouncement} from '../announcement';
+import {LiveRegion} from '../liveRegion';
 import {Txt} from '../txt';
 
 export interface LabelledProps {
@@ -19,7 +19,6 @@ export function Labelled({
   error,
   children,
 }: LabelledProps & {children: ReactNode}): ReactElement {
-  useAnnouncement(error);
   return (
     <View style={layout.tightStack}>
       <Txt variant="label">{label}</Txt>
@@ -29,11 +28,13 @@ export function Labelled({
         </Txt>
       )}
       {children}
-      {error !== undefined && (
-        <Txt variant="caption" ink="urgent" role="alert" aria-live="polite">
-          {error}
-        </Txt>
-      )}
+      <LiveRegion spoken={error}>
+        {error !== undefined && (
+          <Txt variant="caption" ink="urgent" role="alert">
+            {error}
+          </Txt>
+        )}
+      </LiveRegion>
     </View>
   );
 }

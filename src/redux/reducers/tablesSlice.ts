@@ -20,6 +20,7 @@ import {Profile} from '../../models/profile';
 import {ReminderSetting} from '../../models/reminder';
 import {DATE_FIELDS, StayChange} from '../../models/stay';
 import {blankTables, Tables} from '../../models/tables';
+import {WorkAnswers} from '../../models/workAnswers';
 import {storageEvents} from './storageSlice';
 
 type Patch<Row, Id extends keyof Row> = PayloadAction<
@@ -84,9 +85,15 @@ export const tablesSlice = createSlice({
       if (Object.keys(inProfile).length > 0) {
         Object.assign(tables.profile, inProfile, {updatedAt: at});
       }
+      if (details.program) {
+        tables.workAnswers.program = null;
+      }
       if (DATE_FIELDS.some(field => field in details)) {
         tables.profile.datesLost = false;
       }
+    },
+    workAnswered(tables, {payload}: PayloadAction<WorkAnswers>) {
+      Object.assign(tables.workAnswers, payload);
     },
     restored: (_, {payload}: PayloadAction<Tables>) => payload,
     reminderSwitched(tables, {payload}: PayloadAction<ReminderSetting>) {

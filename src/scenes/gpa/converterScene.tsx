@@ -1,9 +1,9 @@
 import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {useAnnouncement} from '../../components/announcement';
 import {Banner} from '../../components/banner';
 import {Card} from '../../components/card';
 import {TextField} from '../../components/form/textField';
+import {LiveRegion} from '../../components/liveRegion';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {DEFAULT_SCALE, SCALES} from '../../models/gpa';
@@ -32,11 +32,10 @@ export function ConverterScene(): ReactElement {
         ? convertGpa(typed.value, from, maximum) + unit
         : '—',
   }));
-  useAnnouncement(
+  const spoken =
     typed.kind === 'number'
       ? results.map(({label, figure}) => `${label} ${figure}`).join(', ')
-      : undefined,
-  );
+      : undefined;
   return (
     <Page>
       <Card>
@@ -58,7 +57,7 @@ export function ConverterScene(): ReactElement {
               : undefined
           }
         />
-        <View testID="gpa-converted" aria-live="polite" style={layout.stack}>
+        <LiveRegion testID="gpa-converted" spoken={spoken} style={layout.stack}>
           {results.map(({label, figure}) => (
             <View key={label} accessible style={layout.wrapRow}>
               <Txt style={layout.grow}>{label}</Txt>
@@ -67,7 +66,7 @@ export function ConverterScene(): ReactElement {
               </Txt>
             </View>
           ))}
-        </View>
+        </LiveRegion>
       </Card>
       <Banner
         accent="blue"

@@ -1,4 +1,4 @@
-import {ReactElement, ReactNode, useCallback, useState} from 'react';
+import {ReactElement, ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import {RowsCard} from '../../components/card';
 import {IconName} from '../../components/icon';
@@ -16,10 +16,10 @@ interface Props {
 /** A card that starts folded away. */
 export function Fold({children, ...row}: Props): ReactElement {
   const [open, setOpen] = useState(false);
-  const toggle = useCallback(() => setOpen(wasOpen => !wasOpen), []);
+
   return (
     <RowsCard>
-      <MenuRow {...row} expanded={open} onPress={toggle} />
+      <MenuRow {...row} expanded={open} onPress={() => setOpen(!open)} />
       {open && <View style={layout.cardBody}>{children}</View>}
     </RowsCard>
   );

@@ -1,159 +1,152 @@
-import {TFunction} from 'i18next';
 import {ReactElement, useState} from 'react';
 import {View} from 'react-native';
-import {useAnnouncement} from '../../components/announcement';
-import {Tinted} from '../../components/banner';
+import {Button} from '../../components/button';
 import {Card} from '../../components/card';
-import {TextField} from '../../components/form/textField';
-import {Icon, IconName} from '../../components/icon';
 import {Txt} from '../../components/txt';
-import {useWording} from '../../components/wording';
-import {Period} from '../../models/workRule';
-import {WorkBan} from '../../rules/workBans';
-import {WorkWeek} from '../../rules/workHours';
+import {useWording, Wording} from '../../components/wording';
+import {Student} from '../../models/workAnswers';
+import {bundledWorkRules} from '../../repositories/content';
 import {
-  judgeOffer,
-  Offer,
+  JobHours,
+  OFFER_DAYS,
   OFFER_RANGES,
   OfferPart,
-  OfferVerdict,
-} from '../../rules/workOffer';
+} from '../../rules/offerHours';
+import {WorkCase} from '../../rules/workCase';
+import {judgeOffer} from '../../rules/workOffer';
 import {layout} from '../../styles/layout';
-import {Accent} from '../../styles/palette';
-import {readNumber, TypedNumber} from '../../utils/typedText';
+import {numberOrNull, readHours} from '../../utils/typedText';
+import {JobDraft, JobFields} from './jobFields';
+import {PermitLink} from './permitLink';
+import {Result, ResultBox} from './resultBox';
+import {describeCondition, describeReason} from './workWording';
 
-const DAYS = ['weekday', 'weekend'] as const;
+type KnownCase = WorkCase & {student: Student};
 
-const VERDICT_LOOKS: Record<
-  OfferVerdict['kind'],
-  {accent: Accent; icon: IconName}
-> = {
-  within: {accent: 'ok', icon: 'check-circle'},
-  over: {accent: 'urgent', icon: 'alert'},
-  atLeastOver: {accent: 'urgent', icon: 'alert'},
-  unknown: {accent: 'prepare', icon: 'help-circle'},
-  notPermitted: {accent: 'urgent', icon: 'cancel'},
-};
+const BLANK_JOB: JobDraft = {kind: null, weekday: '', weekend: ''};
 
-function headlineOf(verdict: OfferVerdict, t: TFunction): string {
-  if ('over' in verdict) {
-    return t(`work.offer.${verdict.kind}`, {count: verdict.over});
-  }
-  return verdict.kind === 'within'
-    ? t('work.offer.within')
-    : t(`work.answer.${verdict.kind}`);
-}
-
-function describePart({days, hours, over}: OfferPart, t: TFunction): string {
+function describePart(
+  {days, hours, over}: OfferPart,
+  {t, figure}: Wording,
+): string {
   const result =
     over === null
       ? t('work.answer.unknown')
       : over > 0
-        ? t('work.offer.over', {count: over})
+        ? t('work.offer.over', {count: over, hours: figure(over)})
         : t('work.offer.partWithin');
   return t('work.offer.part', {
     days: t(`work.offer.days.${days}`),
-    hours,
+    hours: figure(hours),
     result,
   });
 }
 
-function Verdict({
-  verdict,
-  offer,
-  period,
-}: {
-  verdict: OfferVerdict;
-  offer: Offer;
-  period: Period;
-}): ReactElement {
-  const {t} = useWording();
-  const {accent, icon} = VERDICT_LOOKS[verdict.kind];
-  const lines =
-    verdict.kind === 'notPermitted'
-      ? []
-      : [
-          t(
-            period === 'vacation'
-              ? 'work.offer.inVacation'
-              : 'work.offer.inSemester',
-          ),
-          ...verdict.parts.map(part => describePart(part, t)),
-          ...DAYS.filter(days => offer[days] === null).map(days =>
-            t(`work.offer.notEntered.${days}`),
-          ),
-          ...(verdict.kind === 'within' ? [t('work.permitFirst')] : []),
-        ];
-  return (
-    <Tinted testID="offer-result" accent={accent} style={layout.tightStack}>
-      <View style={layout.topRow}>
-        <Icon name={icon} ink={accent} />
-        <Txt testID="offer-verdict" variant="heading" ink={accent} fill>
-          {headlineOf(verdict, t)}
-        </Txt>
-      </View>
-      {lines.map(line => (
-        <Txt key={line} variant="caption">
-          {line}
-        </Txt>
-      ))}
-    </Tinted>
+/** Null until there is enough to judge: readable hours, or a job that no hours could make lawful. */
+function judgeDrafts(
+  workCase: KnownCase,
+  drafts: JobDraft[],
+  wording: Wording,
+): Result | null {
+  const {t, figure} = wording;
+  const read = (draft: JobDraft, days: keyof JobHours) =>
+    readHours(draft[days], OFFER_RANGES[days]);
+  const jobs = drafts.map(draft => ({
+    kind: draft.kind,
+    weekday: numberOrNull(read(draft, 'weekday')),
+    weekend: numberOrNull(read(draft, 'weekend')),
+  }));
+  const missing = OFFER_DAYS.filter(days =>
+    jobs.every(job => job[days] === null),
   );
+  const readable =
+    missing.length < OFFER_DAYS.length &&
+    drafts.every(draft =>
+      OFFER_DAYS.every(days => read(draft, days).kind !== 'refused'),
+    );
+  const {kind, over, parts, reasons} = judgeOffer(
+    bundledWorkRules(),
+    workCase,
+    jobs,
+  );
+  const why = reasons.map(reason =>
+    describeReason(reason, workCase.answers, wording),
+  );
+  const jobDecides =
+    (kind === 'notPermitted' || kind === 'unknown') &&
+    reasons.some(({about}) => about === 'job');
+  if (!readable && !jobDecides) {
+    return null;
+  }
+  const count = [
+    t(
+      workCase.answers.period === 'vacation'
+        ? 'work.offer.inVacation'
+        : 'work.offer.inSemester',
+    ),
+    ...(kind === 'depends'
+      ? []
+      : parts.map(part => describePart(part, wording))),
+    ...missing.map(days => t(`work.offer.notEntered.${days}`)),
+    ...(kind === 'within' && jobs.some(job => !job.kind)
+      ? [describeCondition('barredJobs', wording)]
+      : []),
+  ];
+  return {
+    kind,
+    headline:
+      kind === 'notPermitted' || kind === 'unknown'
+        ? t(`work.answer.${kind}`)
+        : t(`work.offer.${kind}`, {count: over, hours: figure(over)}),
+    lines: readable && kind !== 'notPermitted' ? [...why, ...count] : why,
+  };
 }
 
-const hoursOf = (typed: TypedNumber): number | null =>
-  typed.kind === 'number' ? typed.value : null;
+export function OfferCheck({workCase}: {workCase: KnownCase}): ReactElement {
+  const wording = useWording();
+  const {t} = wording;
+  const [first, setFirst] = useState(BLANK_JOB);
+  // Kept while it is removed, so that adding it again undoes the slip.
+  const [second, setSecond] = useState(BLANK_JOB);
+  const [twoJobs, setTwoJobs] = useState(false);
+  const result = judgeDrafts(
+    workCase,
+    twoJobs ? [first, second] : [first],
+    wording,
+  );
 
-export function OfferCheck({
-  week,
-  period,
-  bars,
-}: {
-  week: WorkWeek;
-  period: Period;
-  bars: WorkBan[];
-}): ReactElement {
-  const {t} = useWording();
-  const [texts, setTexts] = useState({weekday: '', weekend: ''});
-  const typed = {
-    weekday: readNumber(texts.weekday, OFFER_RANGES.weekday),
-    weekend: readNumber(texts.weekend, OFFER_RANGES.weekend),
-  };
-  const offer: Offer = {
-    weekday: hoursOf(typed.weekday),
-    weekend: hoursOf(typed.weekend),
-  };
-  const answerable =
-    DAYS.some(days => offer[days] !== null) &&
-    DAYS.every(days => typed[days].kind !== 'refused');
-  const verdict = answerable ? judgeOffer(week, period, bars, offer) : null;
-  useAnnouncement(verdict ? headlineOf(verdict, t) : undefined);
   return (
     <Card title={t('work.offer.title')} icon="briefcase-clock-outline">
       <Txt variant="caption" ink="muted">
         {t('work.offer.hint')}
       </Txt>
-      {DAYS.map(days => {
-        const entry = typed[days];
-        return (
-          <TextField
-            key={days}
-            kind="number"
-            testID={`offer-${days}`}
-            label={t(`work.offer.fields.${days}`)}
-            value={texts[days]}
-            error={
-              entry.kind === 'refused'
-                ? t(`work.offer.refused.${entry.cause}`, OFFER_RANGES[days])
-                : undefined
-            }
-            onChange={text => setTexts({...texts, [days]: text})}
-          />
-        );
-      })}
-      <View aria-live="polite">
-        {verdict && <Verdict verdict={verdict} offer={offer} period={period} />}
-      </View>
+      <JobFields idSuffix="" draft={first} onChange={setFirst} />
+      {twoJobs && (
+        <View
+          role="group"
+          aria-label={t('work.offer.secondJob')}
+          style={layout.stack}>
+          <Txt variant="row" role="heading" aria-level={3}>
+            {t('work.offer.secondJob')}
+          </Txt>
+          <JobFields idSuffix="-2" draft={second} onChange={setSecond} />
+        </View>
+      )}
+      <ResultBox
+        testID="offer-result"
+        headlineTestID="offer-verdict"
+        result={result}>
+        {result?.kind === 'within' && (
+          <PermitLink testID="offer-permit" ended={workCase.permitEnded} />
+        )}
+      </ResultBox>
+      <Button
+        kind="plain"
+        icon={twoJobs ? 'close' : 'plus'}
+        testID={twoJobs ? 'remove-job' : 'add-job'}
+        label={t(twoJobs ? 'work.offer.removeJob' : 'work.offer.addJob')}
+        onPress={() => setTwoJobs(!twoJobs)}
+      />
     </Card>
   );
 }

@@ -1,26 +1,19 @@
 import {ReactElement} from 'react';
 import {SwitchRow} from '../../components/form/switchRow';
 import {useWording} from '../../components/wording';
-import {bundledWorkRules} from '../../repositories/content';
-import {relevantSituations, Situation, Worker} from '../../rules/workHours';
+import {Student} from '../../models/workAnswers';
+import {answerWork} from '../../redux/editTasks';
+import {useTrackerDispatch} from '../../redux/hooks';
+import {relevantSituations} from '../../rules/workHours';
 import {Fold} from './fold';
+import {limitFigures} from './workWording';
 
-interface Props {
-  worker: Worker;
-  onChange: (situation: Situation) => void;
-}
-
-export function SituationFold({worker, onChange}: Props): ReactElement {
-  const {t} = useWording();
-  const {extraWeekdayHours, minAttendancePercent, minGradeAverage} =
-    bundledWorkRules().limits;
-  const figures = {
-    hours: extraWeekdayHours,
-    percent: minAttendancePercent,
-    grade: minGradeAverage,
-  };
-  const keys = relevantSituations(worker);
-  const switchedOn = keys.filter(key => worker.situation[key]).length;
+export function SituationFold({student}: {student: Student}): ReactElement {
+  const wording = useWording();
+  const {t} = wording;
+  const dispatch = useTrackerDispatch();
+  const keys = relevantSituations(student);
+  const switchedOn = keys.filter(key => student[key]).length;
   return (
     <Fold
       testID="work-situation"
@@ -35,12 +28,12 @@ export function SituationFold({worker, onChange}: Props): ReactElement {
         <SwitchRow
           key={key}
           testID={`situation-${key}`}
-          label={t(`work.situation.${key}`, figures)}
+          label={t(`work.situation.${key}`, limitFigures(wording))}
           note={
             key === 'extraHours' ? t('work.situation.extraGrounds') : undefined
           }
-          on={worker.situation[key]}
-          onChange={on => onChange({...worker.situation, [key]: on})}
+          on={student[key]}
+          onChange={on => dispatch(answerWork({[key]: on}))}
         />
       ))}
     </Fold>

@@ -7,15 +7,11 @@ import {useWording} from '../../components/wording';
 import {Period} from '../../models/workRule';
 import {Allowance, isSharedTotal, WorkWeek} from '../../rules/workHours';
 import {layout} from '../../styles/layout';
-import {Accent} from '../../styles/palette';
 import {useTheme} from '../../styles/theme';
+import {RESULT_LOOKS} from './resultBox';
 
-const ACCENTS: Record<Allowance['kind'], Accent> = {
-  hours: 'blue',
-  unlimited: 'ok',
-  notPermitted: 'urgent',
-  unknown: 'prepare',
-};
+// Holds the longest single word with its padding.
+const NARROWEST_BOX = 84;
 
 /** One box is one limit, so a shared total is drawn as one box across its days. */
 function LimitBox({
@@ -27,7 +23,7 @@ function LimitBox({
 }): ReactElement {
   const {t} = useWording();
   const {largeText} = useTheme();
-  const accent = ACCENTS[allowance.kind];
+  const {accent} = RESULT_LOOKS[allowance.kind];
   const days =
     periods.length > 1 ? t('work.week.together') : t(`work.week.${periods[0]}`);
   return (
@@ -35,7 +31,14 @@ function LimitBox({
       accessible
       testID={`week-${periods.join('-')}`}
       accent={accent}
-      style={[styles.box, !largeText && {flex: periods.length}]}>
+      style={[
+        styles.box,
+        !largeText && {
+          flexGrow: periods.length,
+          flexBasis: 0,
+          minWidth: NARROWEST_BOX,
+        },
+      ]}>
       <Txt variant="caption" centered>
         {days}
       </Txt>
@@ -75,17 +78,17 @@ export function WeekPicture({week}: {week: WorkWeek}): ReactElement {
 
 export function WeekCard({
   week,
-  barred,
+  provisional,
 }: {
   week: WorkWeek;
-  barred: boolean;
+  provisional: boolean;
 }): ReactElement {
   const {t} = useWording();
   return (
     <Card testID="work-week" title={t('work.week.title')} icon="calendar">
-      {barred && (
-        <Txt variant="label" ink="urgent">
-          {t('work.week.barred')}
+      {provisional && (
+        <Txt variant="label" ink="prepare">
+          {t('work.week.provisional')}
         </Txt>
       )}
       <WeekPicture week={week} />
@@ -94,9 +97,9 @@ export function WeekCard({
 }
 
 const styles = StyleSheet.create({
-  across: {flexDirection: 'row', gap: 4},
+  across: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
   box: {
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     paddingVertical: 8,
     gap: 2,
     justifyContent: 'space-between',

@@ -1,106 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
 import {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useAnnouncement} from '../../components/announcement';
-import {Tinted} from '../../components/banner';
-import {Icon, IconName} from '../../components/icon';
-import {Txt} from '../../components/txt';
+import {Button} from '../../components/button';
 import {useWording, Wording} from '../../components/wording';
-import {Period} from '../../models/workRule';
-import {WorkBan} from '../../rules/workBans';
+import {WorkCase} from '../../rules/workCase';
 import {Allowance} from '../../rules/workHours';
-import {layout} from '../../styles/layout';
-import {Accent} from '../../styles/palette';
-import {useTheme} from '../../styles/theme';
-import {describeAllowance, describeBan, explainAllowance} from './workWording';
+import {OfferReason} from '../../rules/workOffer';
+import {PermitLink} from './permitLink';
+import {Result, ResultBox} from './resultBox';
+import {
+  describeAllowance,
+  describeReason,
+  explainAllowance,
+} from './workWording';
 
 interface Props {
+  workCase: WorkCase;
   /** Null until a program is chosen. */
   allowance: Allowance | null;
-  period: Period;
-  bars: WorkBan[];
 }
 
-interface Shown {
-  accent: Accent;
-  icon: IconName;
-  headline: string;
-  lines: string[];
-}
-
-const ANSWER_LOOKS: Record<
-  Allowance['kind'],
-  Pick<Shown, 'accent' | 'icon'>
-> = {
-  hours: {accent: 'blue', icon: 'clock-outline'},
-  unlimited: {accent: 'ok', icon: 'infinity'},
-  notPermitted: {accent: 'urgent', icon: 'cancel'},
-  unknown: {accent: 'prepare', icon: 'help-circle'},
-};
-
-function compose({allowance, period, bars}: Props, wording: Wording): Shown {
+function compose({workCase, allowance}: Props, wording: Wording): Result {
   const {t} = wording;
-  if (bars.length > 0) {
-    const beneath = allowance
-      ? [t('work.otherwise', {answer: describeAllowance(allowance, t)})]
-      : [];
+  const {answers, bans, questions, awaitsExtension, permitEnded} = workCase;
+  const explain = (reason: OfferReason) =>
+    describeReason(reason, answers, wording);
+  if (bans.length > 0) {
     return {
-      ...ANSWER_LOOKS.notPermitted,
+      kind: 'notPermitted',
       headline: t('work.answer.notPermitted'),
-      lines: [...bars.map(bar => describeBan(bar, wording)), ...beneath],
+      lines: bans.map(ban => explain({about: 'ban', ban})),
+    };
+  }
+  if (awaitsExtension) {
+    return {
+      kind: 'unknown',
+      headline: t('work.answer.unknown'),
+      lines: [explain({about: 'awaitsExtension'})],
     };
   }
   if (!allowance) {
     return {
-      accent: 'blue',
-      icon: 'school-outline',
+      kind: 'question',
       headline: t('work.answer.chooseProgram'),
       lines: [],
     };
   }
+  if (questions.includes('level')) {
+    return {
+      kind: 'question',
+      headline: t('work.answer.chooseLevel'),
+      lines: [t('work.answer.helperBelow')],
+    };
+  }
   const permitted =
     allowance.kind === 'hours' || allowance.kind === 'unlimited';
+  const conditions = permitted ? questions.map(about => explain({about})) : [];
   return {
-    ...ANSWER_LOOKS[allowance.kind],
+    kind:
+      conditions.length > 0 || (permitted && permitEnded)
+        ? 'depends'
+        : allowance.kind,
     headline: describeAllowance(allowance, t),
-    lines: [
-      explainAllowance(allowance, period, t),
-      ...(permitted ? [t('work.permitFirst')] : []),
-    ],
+    lines: [...conditions, explainAllowance(allowance, answers.period, t)],
   };
 }
 
 export function WorkAnswer(props: Props): ReactElement {
-  const {accent, icon, headline, lines} = compose(props, useWording());
-  const {largeText} = useTheme();
-  useAnnouncement([headline, ...lines].join('. '));
+  const wording = useWording();
+  const {navigate} = useNavigation();
+  const {questions, permitEnded} = props.workCase;
+  const result = compose(props, wording);
+  const hasFigure = ['hours', 'unlimited', 'depends'].includes(result.kind);
   return (
-    <Tinted
+    <ResultBox
       testID="work-answer"
-      accent={accent}
-      role="status"
-      aria-live="polite"
-      style={styles.compact}>
-      <View style={largeText ? layout.wrapRow : styles.headline}>
-        <Icon name={icon} ink={accent} />
-        <Txt
-          testID="work-result"
-          variant={props.allowance?.row && !largeText ? 'title' : 'heading'}
-          ink={accent}
-          style={styles.words}>
-          {headline}
-        </Txt>
-      </View>
-      {lines.map(line => (
-        <Txt key={line} variant="caption">
-          {line}
-        </Txt>
-      ))}
-    </Tinted>
+      headlineTestID="work-result"
+      result={result}
+      large={hasFigure}>
+      {questions.includes('entry') && (
+        <Button
+          kind="secondary"
+          testID="add-entry-date"
+          label={wording.t('work.answer.whenArrived')}
+          onPress={() => navigate('Stay', {ask: 'entry'})}
+        />
+      )}
+      {(hasFigure || permitEnded) && (
+        <PermitLink testID="get-permit" ended={permitEnded} />
+      )}
+    </ResultBox>
   );
 }
-
-const styles = StyleSheet.create({
-  compact: {gap: 2, paddingVertical: 8},
-  headline: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 32},
-  words: {flexShrink: 1},
-});

@@ -25,7 +25,12 @@ export function WorkNotice({
   const styles = useStyles();
   const {t, pick, spell} = useWording();
   const navigation = useNavigation();
-  const {rows, referenceDate: tableDate, sourceLines} = bundledWorkRules();
+  const {
+    rows,
+    referenceDate: tableDate,
+    conditionsDate,
+    sourceLines,
+  } = bundledWorkRules();
   // An answer without a row still names where its program's rows come from.
   const {referenceDate, source} = row ??
     rows.find(each => each.program === program) ?? {
@@ -49,7 +54,8 @@ export function WorkNotice({
           <Icon name="chevron-right" size={18} />
         </View>
         <Txt variant="caption" ink="muted" maxFontSizeMultiplier={LARGEST_TEXT}>
-          {t('work.notice.basis', {
+          {t(`work.notice.${source}`, {
+            year: conditionsDate.slice(0, 4),
             date: spell(referenceDate),
             source: pick(sourceLines[source]),
           })}

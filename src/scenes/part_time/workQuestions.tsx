@@ -1,23 +1,16 @@
 import {TFunction} from 'i18next';
-import {ReactElement, useCallback} from 'react';
+import {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {RowsCard} from '../../components/card';
-import {Choices} from '../../components/form/choices';
 import {useWording} from '../../components/wording';
 import {Program} from '../../models/profile';
-import {Period, PERIODS} from '../../models/workRule';
+import {LEVEL_ANSWERS, STAGES, WorkAnswers} from '../../models/workAnswers';
+import {PERIODS} from '../../models/workRule';
+import {answerWork} from '../../redux/editTasks';
+import {useTrackerDispatch} from '../../redux/hooks';
 import {bundledWorkRules} from '../../repositories/content';
-import {NO_EVIDENCE} from '../../rules/koreanLevel';
-import {LevelAnswer} from '../../rules/workHours';
 import {ProgramChoices} from '../stay_details/programChoices';
-import {WorkAnswers} from './calculatorState';
-
-interface Props {
-  program: Program | null;
-  level: LevelAnswer;
-  period: Period;
-  onChange: (changes: Partial<WorkAnswers>) => void;
-}
+import {Question} from './question';
 
 function neededLevel(program: Program | null, t: TFunction): string {
   const {levels} = bundledWorkRules();
@@ -32,74 +25,40 @@ function neededLevel(program: Program | null, t: TFunction): string {
     : t('work.level.dependsOnProgram');
 }
 
-function LevelChoices({
-  program,
-  level,
-  onChange,
-}: Omit<Props, 'period'>): ReactElement {
+export function WorkQuestions({answers}: {answers: WorkAnswers}): ReactElement {
   const {t} = useWording();
-  return (
-    <Choices
-      label={t('work.level.label')}
-      hint={neededLevel(program, t)}
-      choices={[
-        {value: 'met', label: t('work.level.met'), testID: 'level-met'},
-        {
-          value: 'notMet',
-          label: t('work.level.notMet'),
-          testID: 'level-not-met',
-        },
-        {
-          value: 'unsure',
-          label: t('work.level.unsure'),
-          testID: 'level-unsure',
-        },
-      ]}
-      value={level}
-      onChange={chosen => onChange({level: chosen, evidence: NO_EVIDENCE})}
-    />
-  );
-}
-
-function PeriodChoices({
-  period,
-  onChange,
-}: Pick<Props, 'period' | 'onChange'>): ReactElement {
-  const {t} = useWording();
-  return (
-    <Choices
-      label={t('work.period.label')}
-      choices={PERIODS.map(value => ({
-        value,
-        label: t(`work.period.${value}`),
-        testID: `period-${value}`,
-      }))}
-      value={period}
-      onChange={chosen => onChange({period: chosen})}
-    />
-  );
-}
-
-export function WorkQuestions({
-  program,
-  level,
-  period,
-  onChange,
-}: Props): ReactElement {
-  const changeProgram = useCallback(
-    (chosen: Program) => onChange({program: chosen}),
-    [onChange],
-  );
+  const dispatch = useTrackerDispatch();
+  const program = answers.answeredFor;
   return (
     <RowsCard>
       <View style={styles.compact}>
         <ProgramChoices
           testPrefix="program"
           value={program}
-          onChange={changeProgram}
+          onChange={chosen => dispatch(answerWork({program: chosen}))}
         />
-        <LevelChoices program={program} level={level} onChange={onChange} />
-        <PeriodChoices period={period} onChange={onChange} />
+        <Question
+          field="level"
+          label={t('work.level.label')}
+          hint={neededLevel(program, t)}
+          options={LEVEL_ANSWERS}
+          nameOf={level => t(`work.level.${level}`)}
+          testIdOf={level => `level-${level === 'notMet' ? 'not-met' : level}`}
+        />
+        <Question
+          field="period"
+          label={t('work.period.label')}
+          options={PERIODS}
+          nameOf={period => t(`work.period.${period}`)}
+        />
+        {program === 'graduate' && (
+          <Question
+            field="stage"
+            label={t('work.stage.label')}
+            options={STAGES}
+            nameOf={stage => t(`work.stage.${stage}`)}
+          />
+        )}
       </View>
     </RowsCard>
   );

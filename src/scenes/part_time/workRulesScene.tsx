@@ -8,30 +8,34 @@ import {MenuRow} from '../../components/menuRow';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {Program, PROGRAMS} from '../../models/profile';
+import {NO_ANSWERS} from '../../models/workAnswers';
 import {LEVEL_GROUPS} from '../../models/workRule';
 import {SceneProps} from '../../navigation/routes';
 import {bundledWorkRules} from '../../repositories/content';
-import {NO_SITUATION, weekFor} from '../../rules/workHours';
+import {weekFor} from '../../rules/workHours';
 import {layout} from '../../styles/layout';
 import {Page} from '../shell/page';
 import {WeekPicture} from './weekPicture';
-import {describeCondition, describeLevel} from './workWording';
+import {describeCondition, describeLevel, limitFigures} from './workWording';
 
 function ProgramTable({program}: {program: Program}): ReactElement {
-  const {t} = useWording();
+  const {t, pick} = useWording();
+  const book = bundledWorkRules();
+  const sources = new Set(
+    book.rows.filter(row => row.program === program).map(row => row.source),
+  );
   return (
     <Card testID={`table-${program}`} title={t(`program.${program}`)}>
       {(['met', 'notMet'] as const).map(level => (
         <View key={level} style={layout.tightStack}>
           <Txt variant="label">{t(`work.helper.finding.${level}`)}</Txt>
-          <WeekPicture
-            week={weekFor(bundledWorkRules(), {
-              program,
-              level,
-              situation: NO_SITUATION,
-            })}
-          />
+          <WeekPicture week={weekFor(book, {...NO_ANSWERS, program, level})} />
         </View>
+      ))}
+      {[...sources].map(source => (
+        <Txt key={source} variant="caption" ink="muted">
+          {t('work.rules.source', {source: pick(book.sourceLines[source])})}
+        </Txt>
       ))}
     </Card>
   );
@@ -41,8 +45,7 @@ function RulesInWords(): ReactElement {
   const wording = useWording();
   const {t, pick, spell} = wording;
   const book = bundledWorkRules();
-  const {extraWeekdayHours, thesisHoursLevelMet, thesisHoursLevelNotMet} =
-    book.limits;
+  const figures = limitFigures(wording);
   return (
     <>
       <Card title={t('work.rules.levels')} icon="translate">
@@ -64,11 +67,9 @@ function RulesInWords(): ReactElement {
         </Txt>
         <Bullets
           items={[
-            t('work.rules.extra', {hours: extraWeekdayHours}),
-            t('work.rules.thesis', {
-              met: thesisHoursLevelMet,
-              notMet: thesisHoursLevelNotMet,
-            }),
+            describeCondition('allJobs', wording),
+            t('work.rules.extra', figures),
+            t('work.rules.thesis', figures),
             t('work.bars.pastRegularPeriod'),
             ...(
               ['grades', 'degreePermit', 'visitingWait', 'newEmployer'] as const

@@ -1,10 +1,15 @@
 import {TFunction} from 'i18next';
 import {Wording} from '../../components/wording';
 import {i18n} from '../../managers/translator';
+import {Translated} from '../../models/language';
+import {WorkAnswers} from '../../models/workAnswers';
 import {ConditionId, Period, RequiredLevel} from '../../models/workRule';
 import {bundledWorkRules} from '../../repositories/content';
+import {joinSentences} from '../../rules/spelling';
 import {WorkBan} from '../../rules/workBans';
 import {Allowance, isSharedTotal} from '../../rules/workHours';
+import {OfferReason} from '../../rules/workOffer';
+import {addDays} from '../../utils/calendarDay';
 
 export function describeAllowance(allowance: Allowance, t: TFunction): string {
   return allowance.kind === 'hours'
@@ -27,33 +32,72 @@ export function explainAllowance(
   return t(`work.scope.${isSharedTotal(allowance) ? 'sharedTotal' : period}`);
 }
 
-export function describeBan(bar: WorkBan, {t, spell}: Wording): string {
-  const {waitMonths, minAttendancePercent, minGradeAverage} =
-    bundledWorkRules().limits;
-  return bar.reason === 'waiting'
-    ? t('work.bars.waiting', {months: waitMonths, date: spell(bar.through)})
-    : t(`work.bars.${bar.reason}`, {
-        percent: minAttendancePercent,
-        grade: minGradeAverage,
-      });
+/** The limits that a text may name. */
+export function limitFigures({
+  figure,
+}: Wording): Record<
+  'months' | 'percent' | 'grade' | 'hours' | 'met' | 'notMet' | 'level',
+  string
+> {
+  const {limits} = bundledWorkRules();
+  return {
+    months: figure(limits.waitMonths),
+    percent: figure(limits.minAttendancePercent),
+    grade: figure(limits.minGradeAverage),
+    hours: figure(limits.extraWeekdayHours),
+    met: figure(limits.thesisHoursLevelMet),
+    notMet: figure(limits.thesisHoursLevelNotMet),
+    level: figure(limits.factoryKoreanLevel),
+  };
 }
 
-export function describeCondition(
-  id: ConditionId,
-  {pick, language}: Wording,
-): string {
-  const {conditions, limits} = bundledWorkRules();
-  const figures = {
-    months: limits.waitMonths,
-    percent: limits.minAttendancePercent,
-    grade: limits.minGradeAverage,
-  };
-  return i18n.services.interpolator.interpolate(
-    pick(conditions[id]),
-    figures,
+function describeBan(ban: WorkBan, wording: Wording): string {
+  const {t, spell, language} = wording;
+  const figures = limitFigures(wording);
+  if (ban.reason !== 'waiting') {
+    return t(`work.bars.${ban.reason}`, figures);
+  }
+  const {through, stayEndsFirst} = ban;
+  return joinSentences(
+    [
+      t('work.bars.waiting', {...figures, date: spell(through)}),
+      t('work.bars.firstDay', {date: spell(addDays(through, 1))}),
+      ...(stayEndsFirst
+        ? [t('work.bars.stayEndsFirst', {date: spell(stayEndsFirst)})]
+        : []),
+    ],
     language,
+  );
+}
+
+const withLimits = (text: Translated, wording: Wording): string =>
+  i18n.services.interpolator.interpolate(
+    wording.pick(text),
+    limitFigures(wording),
+    wording.language,
     {},
   );
+
+export const describeCondition = (id: ConditionId, wording: Wording): string =>
+  withLimits(bundledWorkRules().conditions[id], wording);
+
+export function describeReason(
+  reason: OfferReason,
+  {level}: WorkAnswers,
+  wording: Wording,
+): string {
+  const figures = limitFigures(wording);
+  switch (reason.about) {
+    case 'ban':
+      return describeBan(reason.ban, wording);
+    case 'job':
+      return withLimits(bundledWorkRules().jobs[reason.kind].reason, wording);
+    default:
+      return wording.t(`work.why.${reason.about}`, {
+        ...figures,
+        cap: figures[level === 'notMet' ? level : 'met'],
+      });
+  }
 }
 
 /** Every certificate that meets a level; any one is enough. */

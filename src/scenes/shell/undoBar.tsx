@@ -1,37 +1,39 @@
 import {useIsFocused} from '@react-navigation/native';
-import {ReactNode} from 'react';
+import {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {ActionBar} from '../../components/actionBar';
 import {Tinted} from '../../components/banner';
 import {Button} from '../../components/button';
+import {LiveRegion} from '../../components/liveRegion';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {tableEdits} from '../../redux/reducers/tablesSlice';
 
 /** Stays until she changes something else or leaves the screen. */
-export function UndoBar(): ReactNode {
+export function UndoBar(): ReactElement {
   const {t} = useWording();
   const dispatch = useTrackerDispatch();
   const offer = useTracker(state => state.undo);
-  const focused = useIsFocused();
+  const message = useIsFocused() && offer ? t(offer.message) : undefined;
   return (
-    offer &&
-    focused && (
-      <ActionBar>
-        <Tinted testID="undo-bar" accent="blue" style={styles.bar}>
-          <Txt variant="label" fill>
-            {t(offer.message)}
-          </Txt>
-          <Button
-            kind="plain"
-            testID="undo"
-            label={t('procedures.undo')}
-            onPress={() => dispatch(tableEdits.restored(offer.before))}
-          />
-        </Tinted>
-      </ActionBar>
-    )
+    <LiveRegion spoken={message}>
+      {message !== undefined && offer && (
+        <ActionBar>
+          <Tinted testID="undo-bar" accent="blue" style={styles.bar}>
+            <Txt variant="label" fill>
+              {t(offer.message)}
+            </Txt>
+            <Button
+              kind="plain"
+              testID="undo"
+              label={t('procedures.undo')}
+              onPress={() => dispatch(tableEdits.restored(offer.before))}
+            />
+          </Tinted>
+        </ActionBar>
+      )}
+    </LiveRegion>
   );
 }
 

@@ -1,6 +1,7 @@
-import {Fragment, ReactElement, ReactNode} from 'react';
+import {Fragment, ReactElement} from 'react';
 import {Card} from '../../components/card';
 import {Choices} from '../../components/form/choices';
+import {LiveRegion} from '../../components/liveRegion';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {StayDateField} from '../duties/dateField';
@@ -57,13 +58,16 @@ export function StayFields({form, dates}: Props): ReactElement {
 }
 
 /** Beside the save button, since the refused field may be scrolled out of view. */
-export function RefusalNote({form}: Pick<Props, 'form'>): ReactNode {
+export function RefusalNote({form}: Pick<Props, 'form'>): ReactElement {
   const {t} = useWording();
+  const refusal = form.refusal ? t(form.refusal) : undefined;
   return (
-    form.refusal && (
-      <Txt variant="label" ink="urgent" centered>
-        {t(form.refusal)}
-      </Txt>
-    )
+    <LiveRegion spoken={refusal}>
+      {refusal !== undefined && (
+        <Txt variant="label" ink="urgent" centered>
+          {refusal}
+        </Txt>
+      )}
+    </LiveRegion>
   );
 }

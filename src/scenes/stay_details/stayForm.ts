@@ -74,7 +74,8 @@ export function useStayForm(): StayForm {
       return refusal ? {entryDate: refusal} : {};
     },
     onSubmit({registered, ...details}) {
-      const stored = dispatch(editStay(details));
+      // The program that she sees and saves here overrules the calculator’s.
+      const stored = dispatch(editStay({program: saved.program, ...details}));
       if (registered && review(saved, details).asksIfRegistered) {
         dispatch(markProcedure('registration', true));
       }

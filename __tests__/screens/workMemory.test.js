@@ -1,0 +1,99 @@
+import {
+  launchWith,
+  pickDate,
+  reopenOn,
+  restart,
+  see,
+  setClock,
+  stored,
+  tap,
+  wait,
+} from '../support/student';
+
+const INVITE = 'Choose your Korean level';
+
+const headline = () => expect(see('work-result'));
+
+test('her answers outlast a restart, but not "Clear all data"', async () => {
+  await launchWith({}, 'part-time');
+  await tap('level-met', 'program-graduate', 'period-vacation', 'stage-thesis');
+  await restart('part-time');
+  headline().toHaveTextContent('30 hours a week');
+  expect(see('period-vacation')).toBeChecked();
+  await tap(
+    'tab-home',
+    'edit-dates',
+    'clear-data',
+    'confirm-clear',
+    'tab-part-time',
+  );
+  headline().toHaveTextContent('Choose your program');
+  expect(stored('workAnswers')).toBeNull();
+});
+
+test.each([
+  [null, ['stay-program-language']],
+  ['language', []],
+])(
+  'a program saved in Stay Details wins (it was %s)',
+  async (program, taps) => {
+    await launchWith({program}, 'part-time');
+    await tap(
+      'program-bachelor',
+      'level-met',
+      'tab-home',
+      'edit-dates',
+      ...taps,
+    );
+    await pickDate('entry-date', '2026-12-01');
+    await tap('save-dates', 'tab-part-time');
+    expect(see('program-language')).toBeChecked();
+    expect(see('level-met')).not.toBeChecked();
+    headline().toHaveTextContent('Not permitted');
+  },
+);
+
+test('a change of program asks the level again', async () => {
+  await launchWith({program: 'language'}, 'part-time');
+  await tap('level-met', 'program-graduate');
+  headline().toHaveTextContent(INVITE);
+});
+
+test('through a degree, each semester asks afresh what was in her favour', async () => {
+  await launchWith({program: 'bachelor'}, 'part-time');
+  await tap(
+    'level-helper',
+    'certificate-topik',
+    'grade-3',
+    'year-lowerYears',
+    'work-situation',
+    'situation-extraHours',
+  );
+  setClock('2027-02-28', '23:59');
+  await restart('part-time');
+  headline().toHaveTextContent('30 hours a week');
+  await wait(61_000);
+  headline().toHaveTextContent(INVITE);
+
+  await tap('level-helper', 'certificate-topik', 'grade-3');
+  expect(see('year-lowerYears')).not.toBeChecked();
+  await tap('year-upperYears');
+  await reopenOn('2027-09-01', 'part-time');
+  headline().toHaveTextContent('10 hours a week');
+
+  await tap('level-met');
+  headline().toHaveTextContent('25 hours a week');
+  await tap('work-situation', 'situation-lowGrades');
+  await reopenOn('2028-09-01', 'part-time');
+  headline().toHaveTextContent('Not permitted');
+});
+
+test('on 1 September the vacation and the level lapse, and the thesis stays', async () => {
+  setClock('2027-08-31');
+  await launchWith({program: 'graduate'}, 'part-time');
+  await tap('level-met', 'period-vacation', 'stage-thesis');
+  await reopenOn('2027-09-01', 'part-time');
+  headline().toHaveTextContent(INVITE);
+  expect(see('period-semesterWeekday')).toBeChecked();
+  expect(see('stage-thesis')).toBeChecked();
+});

@@ -1,0 +1,48 @@
+import {InferType, number, object, string} from 'yup';
+import {storedChoice, storedDay, storedFlag} from './fields';
+import {PROGRAMS, Program} from './profile';
+import {PERIODS} from './workRule';
+
+export const LEVEL_ANSWERS = ['met', 'notMet', 'unsure'] as const;
+export const YEARS = ['lowerYears', 'upperYears'] as const;
+export const STAGES = ['coursework', 'thesis'] as const;
+export const CERTIFICATES = [
+  'topik',
+  'kiip',
+  'sejong',
+  'english',
+  'none',
+] as const;
+
+export type LevelAnswer = (typeof LEVEL_ANSWERS)[number];
+export type Certificate = (typeof CERTIFICATES)[number];
+
+// A level, stage or course; for English, 1 with a qualifying score. 0 is below all.
+const storedGrade = number().integer().min(0).max(6).nullable().default(null);
+
+export const storedWorkAnswers = object({
+  // Chosen in the calculator. Null leaves the profile's in force.
+  program: storedChoice(PROGRAMS),
+  // The program and the semester that the rest was answered for.
+  answeredFor: storedChoice(PROGRAMS),
+  semester: storedDay,
+  period: string().oneOf(PERIODS).default('semesterWeekday'),
+  level: storedChoice(LEVEL_ANSWERS),
+  year: storedChoice(YEARS),
+  certificate: storedChoice(CERTIFICATES),
+  topik: storedGrade,
+  kiip: storedGrade,
+  sejong: storedGrade,
+  english: storedGrade,
+  stage: storedChoice(STAGES),
+  extraHours: storedFlag,
+  lowAttendance: storedFlag,
+  lowGrades: storedFlag,
+  pastRegularPeriod: storedFlag,
+});
+
+export type WorkAnswers = InferType<typeof storedWorkAnswers>;
+
+export type Student = WorkAnswers & {program: Program};
+
+export const NO_ANSWERS: WorkAnswers = storedWorkAnswers.getDefault();

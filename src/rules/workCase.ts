@@ -1,0 +1,43 @@
+import {StayFacts} from '../models/stay';
+import {Student, WorkAnswers} from '../models/workAnswers';
+import {WorkRulebook} from '../models/workRule';
+import {permitHasEnded} from './ticks';
+import {awaitsExtension, bansOnWork, WorkBan} from './workBans';
+import {standingAnswers} from './workMemory';
+
+export type OpenQuestion = 'level' | 'stage' | 'entry';
+
+/** All that decides whether and how much she may work today. */
+export interface WorkCase {
+  answers: WorkAnswers;
+  /** Null until her program is known. */
+  student: Student | null;
+  bans: WorkBan[];
+  /** Unanswered, and able to change the answer. */
+  questions: OpenQuestion[];
+  awaitsExtension: boolean;
+  permitEnded: boolean;
+}
+
+export function workCaseOf(
+  book: WorkRulebook,
+  stored: WorkAnswers,
+  stay: StayFacts,
+): WorkCase {
+  const answers = standingAnswers(stored, stay);
+  const program = answers.answeredFor;
+  const student = program && {...answers, program};
+  const isOpen: Record<OpenQuestion, boolean> = {
+    level: answers.level === null,
+    stage: program === 'graduate' && answers.stage === null,
+    entry: program === 'language' && stay.entryDate === null,
+  };
+  return {
+    answers,
+    student,
+    bans: bansOnWork(book, student, stay),
+    questions: (Object.keys(isOpen) as OpenQuestion[]).filter(id => isOpen[id]),
+    awaitsExtension: awaitsExtension(stay),
+    permitEnded: permitHasEnded(stay),
+  };
+}

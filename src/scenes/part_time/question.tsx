@@ -1,0 +1,42 @@
+import {ReactElement} from 'react';
+import {Choices} from '../../components/form/choices';
+import {WorkAnswers} from '../../models/workAnswers';
+import {answerWork} from '../../redux/editTasks';
+import {useTracker, useTrackerDispatch} from '../../redux/hooks';
+import {selectWorkCase} from '../../redux/selectors';
+
+type Answer<Field extends keyof WorkAnswers> = NonNullable<WorkAnswers[Field]>;
+
+interface Props<Field extends keyof WorkAnswers> {
+  field: Field;
+  label: string;
+  hint?: string;
+  look?: 'segments' | 'grid';
+  options: readonly Answer<Field>[];
+  nameOf: (option: Answer<Field>) => string;
+  testIdOf?: (option: Answer<Field>) => string;
+}
+
+/** A choice that reads and writes one remembered answer. */
+export function Question<Field extends keyof WorkAnswers>({
+  field,
+  options,
+  nameOf,
+  testIdOf = option => `${field}-${option}`,
+  ...shown
+}: Props<Field>): ReactElement {
+  const dispatch = useTrackerDispatch();
+  const answer = useTracker(state => selectWorkCase(state).answers[field]);
+  return (
+    <Choices
+      {...shown}
+      choices={options.map(value => ({
+        value,
+        label: nameOf(value),
+        testID: testIdOf(value),
+      }))}
+      value={answer ?? null}
+      onChange={value => dispatch(answerWork({[field]: value}))}
+    />
+  );
+}

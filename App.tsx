@@ -7,6 +7,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {ClockContext} from './src/components/form/clockContext';
+import {TapGuard} from './src/components/tapGuard';
 import {Launch} from './src/launch/launch';
 import {deviceClock} from './src/managers/clock';
 import {deviceLanguage} from './src/managers/deviceLanguage';
@@ -33,7 +34,9 @@ export default function App(): ReactElement {
         <ThemeProvider>
           <Provider store={store}>
             <ClockContext value={deviceClock}>
-              <Launch />
+              <TapGuard>
+                <Launch />
+              </TapGuard>
             </ClockContext>
           </Provider>
         </ThemeProvider>

@@ -29,6 +29,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       'import/no-cycle': ['error', {ignoreExternal: true}],
       'import/no-restricted-paths': ['error', {zones: LAYER_RULES}],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXAttribute[name.name="aria-live"]:not(JSXAttribute[name.name="collapsable"] ~ *)',
+          message: 'Android flattens it away. Use LiveRegion.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale'].map(

@@ -19,12 +19,6 @@ const describeEach = (tree, read) =>
 
 const placeholdersIn = text => (text.match(/{{.*?}}/g) ?? []).sort();
 
-// English spells the month of July, which the others write as 7.
-const figuresBesideMonth = (text, key) =>
-  figuresIn(text).filter(
-    figure => key !== 'work.rules.laterChanges' || figure !== '7',
-  );
-
 describe.each(LANGUAGES)('%s', language => {
   const locale = require(`../../src/locales/${language}.json`);
 
@@ -34,7 +28,7 @@ describe.each(LANGUAGES)('%s', language => {
 
   test.each([
     ['keys and placeholders', placeholdersIn],
-    ['figures', figuresBesideMonth],
+    ['figures', text => figuresIn(text)],
   ])('has the %s of English', (_, read) => {
     expect(describeEach(locale, read)).toEqual(describeEach(en, read));
   });

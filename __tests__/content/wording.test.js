@@ -28,6 +28,9 @@ test.each([
     /(?<!外[国國]人)登[录錄](?![证證])/,
   ],
   ['a second name for the expiry', CHINESE, /[滞居]留期限/],
+  ['a word that reads as "days I work"', ['zh-Hans'], /学期.{0,2}工作日/],
+  ['a spelled-out month', CHINESE, /年[一二三四五六七八九十]+月/],
+  ['an idiom that misleads', ['en'], /add up|designated driver/],
   ['a spelled-out count', ['ja'], /[一二三](年|か所|回目)/],
   [
     'a calque',
@@ -40,7 +43,14 @@ test.each([
     /(trình|hệ) cấp bằng|thăm viếng|trình diện|ngày xác nhận/,
   ],
 ])('no line has %s in %j', (_, languages, fault) => {
-  const lines = languages.flatMap(language => linesIn(CONTENT, language));
+  const lines = languages.flatMap(language => [
+    ...linesIn(CONTENT, language),
+    ...JSON.stringify(
+      require(`../../src/locales/${language}.json`),
+      null,
+      1,
+    ).split('\n'),
+  ]);
   expect(lines.filter(line => fault.test(line))).toEqual([]);
 });
 

@@ -1,11 +1,6 @@
 import * as fc from 'fast-check';
 import {SCALES} from '../../src/models/gpa';
-import {
-  convertGpa,
-  enterCredits,
-  enterGrade,
-  termResult,
-} from '../../src/rules/gpa';
+import {convertGpa, readGrade, termResult} from '../../src/rules/gpa';
 import {forAll} from './forAll';
 
 const course = (credits, gradePoint) => ({credits, gradePoint});
@@ -67,9 +62,9 @@ describe('a term', () => {
 
   test.each([
     ['a grade above the scale', course(3, 4.5)],
-    ['too few credits', {...course(3, 4), ...enterCredits('0')}],
-    ['too many credits', {...course(3, 4), ...enterCredits('10.5')}],
-    ['an unknown letter', {...course(3, 4), ...enterGrade('E', 4.3)}],
+    ['too few credits', {...course(3, 4), typedCredits: '0'}],
+    ['too many credits', {...course(3, 4), typedCredits: '10.5'}],
+    ['an unknown letter', {...course(3, 4), typedGrade: 'E'}],
   ])('has no GPA with %s', (_, row) => {
     expect(termResult([course(3, 4), row], 4.3)).toMatchObject({
       gpa: null,
@@ -103,8 +98,9 @@ test.each([
   ['Bo', 4.5, 3],
   ['A-', 4.3, 3.7],
   ['A-', 4.5, null],
+  ['a −', 4.3, 3.7],
   ['F', 4.5, 0],
   ['3,5', 4.5, 3.5],
 ])('the grade %s on the %d scale is %p', (text, scale, points) => {
-  expect(enterGrade(text, scale).gradePoint).toBe(points);
+  expect(readGrade(text, scale).value ?? null).toBe(points);
 });

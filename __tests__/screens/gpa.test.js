@@ -55,6 +55,11 @@ test('a grade can be picked as a letter, and refused credits survive a restart',
   expect(screen.getByText(/from 0\.5 to 10/)).toBeVisible();
   await tap('delete-course');
   expect(stored('gpaCourses')).toEqual([]);
+  await tap('undo');
+  expect(see('course-grade')).toHaveDisplayValue('B+');
+  expect(stored('gpaCourses')).toMatchObject([
+    {typedCredits: '11', gradePoint: 3.5},
+  ]);
 });
 
 test('a term is renamed within 60 characters, and deleted with its courses', async () => {
@@ -62,7 +67,7 @@ test('a term is renamed within 60 characters, and deleted with its courses', asy
   await type('term-name', 'Fall');
   await type('term-name', 'x'.repeat(61));
   expect(screen.getByText(/limit is 60/)).toBeVisible();
-  expect(stored('gpaTerms')[0].name).toBe('Fall');
+  expect(stored('gpaTerms')[0].name).toBe('x'.repeat(60));
   await tap('delete-term', 'confirm-delete-term');
   expect([stored('gpaTerms'), stored('gpaCourses')]).toEqual([[], []]);
 });
@@ -93,17 +98,55 @@ test('a new term starts on the 4.5 scale, and a letter follows a change of scale
   expect(see('term-gpa')).toHaveTextContent('4.30');
 });
 
+async function grade(...texts) {
+  for (const [index, text] of texts.entries()) {
+    await type(screen.getAllByTestId('course-grade')[index], text);
+  }
+}
+
 test.each([
-  ['B+', '3.5', '3.50'],
-  ['B0', 'B0', '3.00'],
-  ['3,', '3,', '3.00'],
+  [['B+', 'C+'], '3.00', '2.80', [3.3, 2.3]],
+  [['A-', 'A-'], '—', '3.70', [3.7, 3.7]],
+  [['3,', '3.5'], '3.25', '3.25', [3, 3.5]],
+  [['4.5', 'A'], '4.25', '—', [null, 4]],
+  ...['P', 'NP', 's', 'U'].map(mark => [
+    ['4.0', mark],
+    '4.00',
+    '4.00',
+    [4, null],
+  ]),
 ])(
-  'after a change of scale, %s shows as the grade that is counted',
-  async (typed, shown, gpa) => {
-    await openTerm([course('1', 3, null)]);
-    await type('course-grade', typed);
+  '%j is %s on 4.5 and %s on 4.3, and stays as typed',
+  async (typed, before, after, points) => {
+    await openTerm([course('1', 3, null), course('2', 3, null)]);
+    await grade(...typed);
+    await restart('gpa/terms/a');
     await tap('term-scale-4.3');
-    expect(see('course-grade')).toHaveDisplayValue(shown);
-    expect(see('term-gpa')).toHaveTextContent(gpa);
+    expect(see('term-gpa')).toHaveTextContent(after);
+    expect(stored('gpaCourses').map(row => row.gradePoint)).toEqual(points);
+    await tap('term-scale-4.5');
+    expect(see('term-gpa')).toHaveTextContent(before);
+    expect(
+      screen.getAllByTestId('course-grade').map(field => field.props.value),
+    ).toEqual(typed);
   },
 );
+
+test('text that release 1.0 refused opens in its field, and the list of terms says what is wrong', async () => {
+  await openTerm([
+    course('1', 3, null),
+    {...course('2', 3, null), refusedGrade: 'A-'},
+  ]);
+  expect(screen.getByDisplayValue('A-')).toBeVisible();
+  await restart('gpa/terms');
+  expect(see('term-a')).toHaveTextContent(/invalid grade/);
+  await tap('term-a', 'term-scale-4.3', 'back');
+  expect(see('term-a')).toHaveTextContent(/3\.70.*Not counted yet: 1/);
+});
+
+test('a new term gets a name that is not in use', async () => {
+  seed('gpaTerms', [{...TERM, name: 'Term 2'}]);
+  await launchWith({}, 'gpa/terms');
+  await tap('add-term');
+  expect(see('term-name')).toHaveDisplayValue('Term 3');
+});

@@ -66,7 +66,7 @@ test('year 3 with TOPIK 3 has 10 in total', async () => {
   );
   expect(see('offer-verdict')).toHaveTextContent('12 hours over');
   expect(see('level-finding')).toHaveTextContent(
-    /TOPIK 4: weekdays 25 hours a week; weekends: Unlimited/,
+    /TOPIK 4: weekdays, 25 hours a week; weekends, Unlimited/,
   );
 });
 
@@ -169,6 +169,7 @@ test('the answer is announced, and the notice leads to the rules and the permit'
   await open({program: 'graduate'});
   await tap('level-met');
   expect(see('work-answer')).toHaveProp('aria-live', 'polite');
+  expect(see('work-answer')).toHaveProp('collapsable', false);
   expect(see('work-notice')).toHaveTextContent(
     /3 Jul 2023, still in the 2026 manual/,
   );

@@ -23,7 +23,7 @@ test('fields and rows from a newer release are no damage, and survive a write', 
     ]),
   );
   const withSample = name =>
-    name === 'profile'
+    !Array.isArray(SAMPLE[name])
       ? {...SAMPLE[name], ...LATER}
       : newer[name].map((row, index) => ({...SAMPLE[name][index], ...row}));
   storeSample(

@@ -70,7 +70,14 @@ export async function tap(...targets) {
   for (const target of targets) {
     fireEvent.press(typeof target === 'string' ? see(target) : target);
     await wait();
+    await wait(400);
   }
+}
+
+export async function doubleTap(id) {
+  fireEvent.press(see(id));
+  await wait(150);
+  await tap(id);
 }
 
 export const tapText = text => tap(screen.getByText(text));

@@ -39,7 +39,7 @@ export function Button({
     <Tappable
       testID={testID}
       aria-label={spokenLabel}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[kind]]}>
       {icon && <Icon name={icon} ink={INKS[kind]} size={20} />}
       <Txt
@@ -76,7 +76,8 @@ export function IconButton({
       testID={testID}
       aria-label={label}
       aria-expanded={expanded}
-      onPress={() => onPress()}
+      repeats={expanded !== undefined}
+      onPress={onPress}
       style={styles.iconOnly}>
       <Icon name={icon} ink={ink} />
     </Tappable>

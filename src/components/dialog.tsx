@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZE} from '../styles/sizes';
 import {themedSheet} from '../styles/theme';
 import {Button} from './button';
+import {TapShield} from './tapGuard';
 import {Txt} from './txt';
 import {useWording} from './wording';
 
@@ -59,6 +60,7 @@ export function Dialog({
           />
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }

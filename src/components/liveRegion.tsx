@@ -18,5 +18,5 @@ export function LiveRegion({spoken, ...view}: Props): ReactElement {
     last.current = spoken;
   }, [spoken]);
   // Android would flatten a collapsable view away, and its announcements with it.
-  return <View aria-live="polite" collapsable={false} {...view} />;
+  return <View collapsable={false} aria-live="polite" {...view} />;
 }

@@ -38,7 +38,7 @@ export function MenuRow({
     <Tappable
       testID={testID}
       aria-expanded={expanded}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layout.row, styles.row]}>
       {icon && <Icon name={icon} ink={iconInk} />}
       <View style={[layout.fill, styles.texts]}>

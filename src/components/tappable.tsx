@@ -1,4 +1,4 @@
-import {ReactElement, ReactNode} from 'react';
+import {ReactElement, ReactNode, useId} from 'react';
 import {
   Platform,
   Pressable,
@@ -8,9 +8,12 @@ import {
   ViewStyle,
 } from 'react-native';
 import {SIZE} from '../styles/sizes';
+import {useAdmitTap} from './tapGuard';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
   onPress: () => void;
+  /** A second tap acts again. Only for a control that stores nothing and stays in place. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -25,16 +28,25 @@ const onSpace = (press: () => void) => (event: KeyboardEvent) => {
 
 /** A target big enough for a thumb, which shows that it is pressed. */
 export function Tappable({
+  onPress,
+  repeats,
   style,
   role = 'button',
   ...rest
 }: Props): ReactElement {
+  const control = useId();
+  const admit = useAdmitTap();
   return (
     <Pressable
       role={role}
+      onPress={event => {
+        if (admit({control, event, again: repeats ? onPress : undefined})) {
+          onPress();
+        }
+      }}
       onKeyDown={
         Platform.OS === 'web' && role !== 'button'
-          ? onSpace(rest.onPress)
+          ? onSpace(onPress)
           : undefined
       }
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}

@@ -29,9 +29,9 @@ export const storedCourse = object({
   name: storedText(NAME_LIMIT),
   credits: storedFigure(CREDIT_RANGE),
   gradePoint: storedFigure(GRADE_RANGE),
-  // Present only while the typed text is refused, so that it is not lost.
-  refusedCredits: string(),
-  refusedGrade: string(),
+  // The figures follow from these. Null where only a figure was stored.
+  typedCredits: string().nullable().default(null),
+  typedGrade: string().nullable().default(null),
 });
 
 export type GpaTerm = InferType<typeof storedTerm>;

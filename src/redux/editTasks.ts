@@ -1,10 +1,9 @@
 import {nanoid} from '@reduxjs/toolkit';
-import {GpaCourse, storedTerm} from '../models/gpa';
+import {storedTerm} from '../models/gpa';
 import {Profile} from '../models/profile';
 import {StayDetails} from '../models/stay';
 import {WorkAnswers} from '../models/workAnswers';
 import {bundledWorkRules} from '../repositories/content';
-import {enterGrade} from '../rules/gpa';
 import {withAnswer} from '../rules/workMemory';
 import {tableEdits} from './reducers/tablesSlice';
 import {undoEvents, UndoOffer} from './reducers/undoSlice';
@@ -59,16 +58,6 @@ export const answerWork =
 
 export const addCourse = (termId: string) =>
   tableEdits.courseAdded({id: nanoid(), termId});
-
-/** A letter is worth what the term's scale says now, whatever the screen still shows. */
-export const gradeCourse =
-  ({id, termId}: GpaCourse, typed: string): Task =>
-  (dispatch, getState) => {
-    const term = getState().tables.gpaTerms.find(each => each.id === termId);
-    if (term) {
-      dispatch(tableEdits.courseEdited({id, ...enterGrade(typed, term.scale)}));
-    }
-  };
 
 /** Returns the new term's id. */
 export const addTerm =

@@ -1,8 +1,9 @@
 import {AppState} from 'react-native';
+import {onOutsideWrite} from '../managers/otherTabs';
 import {clockRead, readClock} from './reducers/timeSlice';
 import {rebuildReminders} from './reminderTasks';
 import {Task} from './state';
-import {loadGroup, saveChanges} from './storageTasks';
+import {loadGroup, rereadTables, saveChanges} from './storageTasks';
 
 const MINUTE = 60_000;
 
@@ -60,8 +61,12 @@ export const followDevice =
         timer = nextTick();
       }
     });
+    const stopFollowingTabs = onOutsideWrite(
+      () => void dispatch(rereadTables()),
+    );
     return () => {
       clearTimeout(timer);
       subscription.remove();
+      stopFollowingTabs();
     };
   };

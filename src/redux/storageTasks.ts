@@ -4,7 +4,7 @@ import {blankTables, TableGroup, TableName} from '../models/tables';
 import {eraseTables, setAside, writeTable} from '../repositories/tableStorage';
 import {LoadedTables, loadTables} from '../repositories/userTables';
 import {storageEvents} from './reducers/storageSlice';
-import {selectLanguage} from './selectors';
+import {selectLanguage, selectProfile} from './selectors';
 import {Task, TrackerState} from './state';
 
 // Writing stops at the first failure, and this order makes what is left safe:
@@ -52,6 +52,22 @@ export const loadGroup =
             })
           : storageEvents.loadFailed(group),
       );
+    });
+
+/** Takes in what another browser tab stored, so that the next write here does not undo it. */
+export const rereadTables =
+  (): Task<Promise<void>> =>
+  (dispatch, getState, {storageQueue}) =>
+    storageQueue(async () => {
+      for (const group of ['stay', 'gpa'] as const) {
+        const loaded = await loadTables(group, selectLanguage(getState()));
+        if (loaded.tables.profile) {
+          loaded.tables.profile.onboarded ||=
+            selectProfile(getState()).onboarded;
+        }
+        unsavedTables(getState()).forEach(name => delete loaded.tables[name]);
+        dispatch(storageEvents.loaded({...loaded, group, newlyDamaged: false}));
+      }
     });
 
 /** An unwritten change stays in the store, and goes out with the next write. */

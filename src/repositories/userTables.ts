@@ -36,7 +36,17 @@ const FORMATS: Record<TableName, RowFormat & {group: TableGroup; id?: string}> =
     },
     workAnswers: {group: 'stay', schema: storedWorkAnswers},
     gpaTerms: {group: 'gpa', schema: storedTerm, id: 'id'},
-    gpaCourses: {group: 'gpa', schema: storedCourse, id: 'id'},
+    gpaCourses: {
+      group: 'gpa',
+      schema: storedCourse,
+      id: 'id',
+      // Release 1.0 kept typed text only while it was refused.
+      upgrade: ({refusedCredits = null, refusedGrade = null, ...row}) => ({
+        typedCredits: refusedCredits,
+        typedGrade: refusedGrade,
+        ...row,
+      }),
+    },
   };
 
 /** Courses outlive a lost term: they get an unnamed one. */

@@ -1,6 +1,6 @@
 import {Big} from 'big.js';
-import {CREDIT_RANGE, GpaCourse, GRADE_RANGE, Scale} from '../models/gpa';
-import {readNumber, tidy} from '../utils/typedText';
+import {CREDIT_RANGE, GpaCourse, Scale} from '../models/gpa';
+import {numberOrNull, readNumber, tidy, TypedNumber} from '../utils/typedText';
 
 export interface LetterGrade {
   letter: string;
@@ -47,37 +47,49 @@ export const convertGpa = (
   toMaximum: number,
 ): string => twoDecimals(Big(value).times(toMaximum).div(from));
 
-export function enterCredits(
-  text: string,
-): Pick<GpaCourse, 'credits' | 'refusedCredits'> {
-  const typed = readNumber(text, CREDIT_RANGE);
-  return {
-    credits: typed.kind === 'number' ? typed.value : null,
-    refusedCredits: typed.kind === 'refused' ? text : undefined,
-  };
-}
+const PASS_OR_FAIL = ['P', 'NP', 'S', 'U', 'PASS'];
 
-/** Takes a letter of this scale, or a point of any: the scale may be changed to fit it. */
-export function enterGrade(
-  text: string,
-  scale: Scale,
-): Pick<GpaCourse, 'gradePoint' | 'refusedGrade'> {
+type Grade = TypedNumber | {kind: 'passOrFail'};
+
+/** A letter is worth what this scale gives it. */
+export function readGrade(text: string, scale: Scale): Grade {
   const asLetter = tidy(text)
     .toUpperCase()
-    .replace(/^([A-D])O?$/, (_, letter: string) => `${letter}0`);
-  const letter = letterGrades(scale).find(grade => grade.letter === asLetter);
-  const typed = readNumber(letter ? String(letter.points) : text, GRADE_RANGE);
-  return {
-    gradePoint: typed.kind === 'number' ? typed.value : null,
-    refusedGrade: typed.kind === 'refused' ? text : undefined,
-  };
+    .replace(/\s/g, '')
+    .replace(/[−–—ー]$/, '-')
+    .replace(/^([A-D])[O°]?$/, (_, letter: string) => `${letter}0`);
+  if (PASS_OR_FAIL.includes(asLetter)) {
+    return {kind: 'passOrFail'};
+  }
+  const points = LETTER_POINTS[scale][LETTERS.indexOf(asLetter)];
+  return readNumber(String(points ?? text), {min: 0, max: scale});
 }
 
-export const hasBadCredits = (course: GpaCourse): boolean =>
-  course.refusedCredits !== undefined;
+export const shownCredits = ({typedCredits, credits}: GpaCourse): string =>
+  typedCredits ?? String(credits ?? '');
 
-export const hasBadGrade = (course: GpaCourse, scale: Scale): boolean =>
-  course.refusedGrade !== undefined || (course.gradePoint ?? 0) > scale;
+export const shownGrade = ({typedGrade, gradePoint}: GpaCourse): string =>
+  typedGrade ?? String(gradePoint ?? '');
+
+export const readCourse = (
+  course: GpaCourse,
+  scale: Scale,
+): {credits: TypedNumber; grade: Grade} => ({
+  credits: readNumber(shownCredits(course), CREDIT_RANGE),
+  grade: readGrade(shownGrade(course), scale),
+});
+
+/** The row with its figures brought in line with what its fields show. */
+export function refigured(course: GpaCourse, scale: Scale): GpaCourse {
+  const {credits, grade} = readCourse(course, scale);
+  return {
+    ...course,
+    typedCredits: shownCredits(course),
+    typedGrade: shownGrade(course),
+    credits: numberOrNull(credits),
+    gradePoint: grade.kind === 'number' ? grade.value : null,
+  };
+}
 
 export interface TermResult {
   /** Null with no credits, or while any row is invalid. */
@@ -89,17 +101,18 @@ export interface TermResult {
 }
 
 export function termResult(courses: GpaCourse[], scale: Scale): TermResult {
-  const invalid = courses.some(
-    course => hasBadCredits(course) || hasBadGrade(course, scale),
-  );
   let credits = Big(0);
   let points = Big(0);
+  let invalid = false;
   let unfinished = 0;
   for (const course of courses) {
-    if (course.credits !== null && course.gradePoint !== null) {
-      credits = credits.plus(course.credits);
-      points = points.plus(Big(course.credits).times(course.gradePoint));
-    } else if (course.credits !== null || course.gradePoint !== null) {
+    const {credits: weight, grade} = readCourse(course, scale);
+    if (weight.kind === 'refused' || grade.kind === 'refused') {
+      invalid = true;
+    } else if (weight.kind === 'number' && grade.kind === 'number') {
+      credits = credits.plus(weight.value);
+      points = points.plus(Big(weight.value).times(grade.value));
+    } else if (grade.kind !== 'passOrFail' && grade.kind !== weight.kind) {
       unfinished += 1;
     }
   }

@@ -57,8 +57,18 @@ export const SAMPLE = {
       name: '한국어',
       credits: 10,
       gradePoint: 3.7,
+      typedCredits: '10',
+      typedGrade: 'A-',
     },
-    {id: 'law', termId: 'spring', name: 'Law', credits: 1.5, gradePoint: 4.3},
+    {
+      id: 'law',
+      termId: 'spring',
+      name: 'Law',
+      credits: 1.5,
+      gradePoint: 4.3,
+      typedCredits: null,
+      typedGrade: null,
+    },
   ],
 };
 

@@ -2,17 +2,19 @@ import {ReactElement, useState} from 'react';
 import {TextInput} from 'react-native';
 import {textStyle} from '../../styles/textStyles';
 import {useTheme} from '../../styles/theme';
-import {countCharacters} from '../../utils/typedText';
+import {fitToLimit} from '../../utils/typedText';
 import {useWording} from '../wording';
 import {Labelled, LabelledProps, useInputStyles} from './labelled';
 
 // Far beyond any real number, and short enough to store.
-const LONGEST_NUMBER = 24;
+const LONGEST_NUMBER = 30;
 
 interface Props extends LabelledProps {
   value: string;
   onChange: (text: string) => void;
   kind?: 'line' | 'number' | 'paragraph';
+  /** In characters. At it, the field stops taking text and says so. */
+  limit?: number;
   autoFocus?: boolean;
   testID?: string;
 }
@@ -21,28 +23,34 @@ export function TextField({
   value,
   onChange,
   kind = 'line',
+  limit = LONGEST_NUMBER,
   autoFocus,
   testID,
   ...labelled
 }: Props): ReactElement {
   const styles = useInputStyles();
   const {palette} = useTheme();
-  const {language} = useWording();
-
-  const refused = labelled.error !== undefined;
+  const {t, language} = useWording();
+  const [full, setFull] = useState(false);
+  const error = full ? t('common.limitReached', {limit}) : labelled.error;
+  const refused = error !== undefined;
   return (
-    <Labelled {...labelled}>
+    <Labelled {...labelled} error={error}>
       <TextInput
         testID={testID}
         aria-label={labelled.label}
         aria-invalid={refused}
         value={value}
-        onChangeText={onChange}
+        onChangeText={typed => {
+          const kept = fitToLimit(value, typed, limit);
+          setFull(kept !== typed);
+          onChange(kept);
+        }}
 
         autoFocus={autoFocus}
         autoComplete="off"
         inputMode={kind === 'number' ? 'decimal' : 'text'}
-        maxLength={kind === 'number' ? LONGEST_NUMBER : undefined}
+
         multiline={kind === 'paragraph'}
         returnKeyType={kind === 'paragraph' ? undefined : 'done'}
         style={[
@@ -53,38 +61,5 @@ export function TextField({
         ]}
       />
     </Labelled>
-  );
-}
-
-interface LimitedProps extends Omit<Props, 'value' | 'onChange' | 'error'> {
-  initialValue: string;
-  limit: number;
-  /** Called only with text within the limit. Longer text stays in the field, to be cut down. */
-  onAccept: (text: string) => void;
-}
-
-export function LimitedTextField({
-  initialValue,
-  limit,
-  onAccept,
-  ...rest
-}: LimitedProps): ReactElement {
-  const {t} = useWording();
-  const [text, setText] = useState(initialValue);
-  const excess = countCharacters(text) - limit;
-  return (
-    <TextField
-      {...rest}
-      value={text}
-      error={
-        excess > 0 ? t('common.tooLong', {limit, count: excess}) : undefined
-      }
-      onChange={typed => {
-        setText(typed);
-        if (countCharacters(typed) <= limit) {
-          onAccept(typed);
-        }
-      }}
-    />
   );
 }

@@ -21,6 +21,7 @@ import {ReminderSetting} from '../../models/reminder';
 import {DATE_FIELDS, StayChange} from '../../models/stay';
 import {blankTables, Tables} from '../../models/tables';
 import {WorkAnswers} from '../../models/workAnswers';
+import {refigured} from '../../rules/gpa';
 import {storageEvents} from './storageSlice';
 
 type Patch<Row, Id extends keyof Row> = PayloadAction<
@@ -30,14 +31,21 @@ type Patch<Row, Id extends keyof Row> = PayloadAction<
 /** Searching a draft wraps each row in a proxy, which is slow with hundreds of courses. */
 const unwrapped = <Row>(rows: Row[]): Row[] => original<unknown>(rows) as Row[];
 
-function patchRow<Row extends {id: string}>(
-  rows: Row[],
-  patch: Partial<Row>,
+const findTerm = ({gpaTerms}: Tables, id: string): GpaTerm | undefined =>
+  gpaTerms[unwrapped(gpaTerms).findIndex(term => term.id === id)];
+
+/** Patches each course that matches, and works out its figures on its term's scale. */
+function patchCourses(
+  tables: Tables,
+  matches: (course: GpaCourse) => boolean,
+  patch?: Partial<GpaCourse>,
 ): void {
-  const row = rows[unwrapped(rows).findIndex(({id}) => id === patch.id)];
-  if (row) {
-    Object.assign(row, patch);
-  }
+  unwrapped(tables.gpaCourses).forEach((course, index) => {
+    const term = matches(course) && findTerm(tables, course.termId);
+    if (term) {
+      tables.gpaCourses[index] = refigured({...course, ...patch}, term.scale);
+    }
+  });
 }
 
 /** Patches a row in place, so that fields from a newer release survive. */
@@ -111,7 +119,10 @@ export const tablesSlice = createSlice({
       }
     },
     termEdited(tables, {payload}: Patch<GpaTerm, 'id'>) {
-      patchRow(tables.gpaTerms, payload);
+      Object.assign(findTerm(tables, payload.id) ?? {}, payload);
+      if (payload.scale) {
+        patchCourses(tables, ({termId}) => termId === payload.id);
+      }
     },
     termDeleted(tables, {payload: id}: PayloadAction<string>) {
       tables.gpaTerms = unwrapped(tables.gpaTerms).filter(
@@ -137,7 +148,7 @@ export const tablesSlice = createSlice({
       }
     },
     courseEdited(tables, {payload}: Patch<GpaCourse, 'id'>) {
-      patchRow(tables.gpaCourses, payload);
+      patchCourses(tables, ({id}) => id === payload.id, payload);
     },
     courseDeleted(tables, {payload: id}: PayloadAction<string>) {
       tables.gpaCourses = unwrapped(tables.gpaCourses).filter(

@@ -4,19 +4,18 @@ import {Button, IconButton} from '../../components/button';
 import {Card} from '../../components/card';
 import {Dialog} from '../../components/dialog';
 import {Choices} from '../../components/form/choices';
-import {LimitedTextField, TextField} from '../../components/form/textField';
+import {TextField} from '../../components/form/textField';
 import {useWording} from '../../components/wording';
 import {CREDIT_RANGE, GpaCourse, NAME_LIMIT, Scale} from '../../models/gpa';
-import {gradeCourse} from '../../redux/editTasks';
+import {undoably} from '../../redux/editTasks';
 import {useTrackerDispatch} from '../../redux/hooks';
 import {tableEdits} from '../../redux/reducers/tablesSlice';
 import {
-  enterCredits,
-  enterGrade,
-  hasBadCredits,
-  hasBadGrade,
   letterGrades,
+  readCourse,
   scaleLabel,
+  shownCredits,
+  shownGrade,
 } from '../../rules/gpa';
 import {layout} from '../../styles/layout';
 import {useTheme} from '../../styles/theme';
@@ -26,7 +25,7 @@ function LetterPicker({
   onPick,
 }: {
   scale: Scale;
-  onPick: (points: string) => void;
+  onPick: (letter: string) => void;
 }): ReactElement {
   const {t} = useWording();
   const [open, setOpen] = useState(false);
@@ -45,14 +44,17 @@ function LetterPicker({
             label={t('gpa.onScale', {scale: scaleLabel(scale)})}
             hint={t('gpa.letterHint')}
             value={null}
-            choices={letterGrades(scale).map(({letter, points}) => ({
-              value: letter,
-              label: `${letter} (${points.toFixed(1)})`,
-              testID: `letter-${letter}`,
-            }))}
+            choices={[
+              ...letterGrades(scale).map(({letter, points}) => ({
+                value: letter,
+                label: `${letter} (${points.toFixed(1)})`,
+              })),
+              {value: 'P', label: 'P'},
+              {value: 'NP', label: 'NP'},
+            ].map(choice => ({...choice, testID: `letter-${choice.value}`}))}
             onChange={letter => {
               setOpen(false);
-              onPick(enterGrade(letter, scale).gradePoint?.toFixed(1) ?? '');
+              onPick(letter);
             }}
           />
         </Dialog>
@@ -76,33 +78,20 @@ export const CourseCard = memo(function CourseCard({
   const {t} = useWording();
   const {largeText} = useTheme();
   const dispatch = useTrackerDispatch();
-  // As typed: "3," must not turn into "3" under the student's thumb.
-  const [credits, setCredits] = useState(
-    course.refusedCredits ?? String(course.credits ?? ''),
-  );
-  const storedGrade = course.refusedGrade ?? String(course.gradePoint ?? '');
-  const [typedGrade, setTypedGrade] = useState(storedGrade);
-  // A letter may be worth something else on a new scale, so it gives way to the point that counts.
-  const grade =
-    enterGrade(typedGrade, scale).gradePoint === course.gradePoint
-      ? typedGrade
-      : storedGrade;
+  const {credits, grade} = readCourse(course, scale);
   const edit = (changes: Partial<GpaCourse>) =>
     dispatch(tableEdits.courseEdited({...changes, id: course.id}));
 
-  function changeGrade(typed: string): void {
-    setTypedGrade(typed);
-    dispatch(gradeCourse(course, typed));
-  }
+  const changeGrade = (typedGrade: string) => edit({typedGrade});
 
   return (
     <Card testID={`course-${number}`}>
-      <LimitedTextField
+      <TextField
         testID="course-name"
         label={t('gpa.courseName', {number})}
         limit={NAME_LIMIT}
-        initialValue={course.name}
-        onAccept={name => edit({name})}
+        value={course.name}
+        onChange={name => edit({name})}
       />
       <View style={largeText ? layout.stack : layout.topRow}>
         <View style={!largeText && layout.fill}>
@@ -110,16 +99,13 @@ export const CourseCard = memo(function CourseCard({
             kind="number"
             testID="course-credits"
             label={t('gpa.credits')}
-            value={credits}
+            value={shownCredits(course)}
             error={
-              hasBadCredits(course)
+              credits.kind === 'refused'
                 ? t('gpa.creditRange', CREDIT_RANGE)
                 : undefined
             }
-            onChange={typed => {
-              setCredits(typed);
-              edit(enterCredits(typed));
-            }}
+            onChange={typedCredits => edit({typedCredits})}
           />
         </View>
         <View style={!largeText && layout.fill}>
@@ -127,9 +113,9 @@ export const CourseCard = memo(function CourseCard({
             kind="number"
             testID="course-grade"
             label={t('gpa.gradePoint')}
-            value={grade}
+            value={shownGrade(course)}
             error={
-              hasBadGrade(course, scale)
+              grade.kind === 'refused'
                 ? t('gpa.gradeRange', {max: scaleLabel(scale)})
                 : undefined
             }
@@ -144,7 +130,13 @@ export const CourseCard = memo(function CourseCard({
           icon="delete-outline"
           ink="urgent"
           label={t('gpa.deleteCourse', {number})}
-          onPress={() => dispatch(tableEdits.courseDeleted(course.id))}
+          onPress={() =>
+            dispatch(
+              undoably('undo.courseDeleted', () =>
+                dispatch(tableEdits.courseDeleted(course.id)),
+              ),
+            )
+          }
         />
       </View>
     </Card>

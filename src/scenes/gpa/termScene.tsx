@@ -4,7 +4,7 @@ import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {ConfirmButton} from '../../components/confirmButton';
-import {LimitedTextField} from '../../components/form/textField';
+import {TextField} from '../../components/form/textField';
 import {useWording} from '../../components/wording';
 import {COURSE_LIMIT, NAME_LIMIT} from '../../models/gpa';
 import {SceneProps} from '../../navigation/routes';
@@ -80,12 +80,12 @@ export function TermScene({
       }
       footer={<RunningGpa {...termResult(courses, term.scale)} />}>
       <Card>
-        <LimitedTextField
+        <TextField
           testID="term-name"
           label={t('gpa.termName')}
           limit={NAME_LIMIT}
-          initialValue={term.name}
-          onAccept={name => dispatch(tableEdits.termEdited({id, name}))}
+          value={term.name}
+          onChange={name => dispatch(tableEdits.termEdited({id, name}))}
         />
         <ScaleChoices
           testPrefix="term-scale"

@@ -5,6 +5,7 @@ import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
 import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
+import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {GpaTerm, TERM_LIMIT} from '../../models/gpa';
 import {SceneProps} from '../../navigation/routes';
@@ -22,15 +23,22 @@ function TermRow({term}: {term: GpaTerm}): ReactElement {
     state => selectCourses(state, term.id),
     shallowEqual,
   );
-  const {gpa} = termResult(courses, term.scale);
+  const {gpa, invalid, unfinished} = termResult(courses, term.scale);
   return (
     <RowsCard>
       <MenuRow
         testID={`term-${term.id}`}
         title={term.name.trim() || t('gpa.unnamedTerm')}
         note={`${gpa ?? '—'} / ${scaleLabel(term.scale)} · ${t('gpa.courseCount', {count: courses.length})}`}
-        onPress={() => navigation.navigate('GpaTerm', {id: term.id})}
-      />
+        onPress={() => navigation.navigate('GpaTerm', {id: term.id})}>
+        {(invalid || unfinished > 0) && (
+          <Txt variant="caption" ink={invalid ? 'urgent' : 'prepare'}>
+            {invalid
+              ? t('gpa.hasInvalid')
+              : t('gpa.unfinished', {count: unfinished})}
+          </Txt>
+        )}
+      </MenuRow>
     </RowsCard>
   );
 }
@@ -40,8 +48,15 @@ export function TermsScene({navigation}: SceneProps<'GpaTerms'>): ReactElement {
   const dispatch = useTrackerDispatch();
   const terms = useTracker(state => state.tables.gpaTerms);
   const count = terms.length;
+  function unusedName(number: number): string {
+    const name = t('gpa.defaultTermName', {number});
+    return terms.some(term => term.name === name)
+      ? unusedName(number + 1)
+      : name;
+  }
+
   function add(): void {
-    const id = dispatch(addTerm(t('gpa.defaultTermName', {number: count + 1})));
+    const id = dispatch(addTerm(unusedName(count + 1)));
     navigation.navigate('GpaTerm', {id});
   }
   return (

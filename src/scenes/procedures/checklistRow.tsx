@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/button';
-import {LimitedTextField} from '../../components/form/textField';
+import {TextField} from '../../components/form/textField';
 import {Icon} from '../../components/icon';
 import {Tappable} from '../../components/tappable';
 import {Txt} from '../../components/txt';
@@ -63,19 +63,19 @@ export function ChecklistRow({item}: {item: ChecklistItem}): ReactElement {
           icon={editing ? 'chevron-up' : 'note-edit-outline'}
           expanded={editing}
           label={`${t('checklist.note')}: ${title}`}
-          onPress={() => setEditing(!editing)}
+          onPress={() => setEditing(open => !open)}
         />
       </View>
       {editing ? (
         <View style={styles.extra}>
-          <LimitedTextField
+          <TextField
             autoFocus
             kind="paragraph"
             testID={`note-${id}`}
             label={t('checklist.note')}
             limit={NOTE_LIMIT}
-            initialValue={note}
-            onAccept={typed => edit({note: typed})}
+            value={note}
+            onChange={typed => edit({note: typed})}
           />
         </View>
       ) : (

@@ -47,9 +47,33 @@ test('what the libraries would add for push and badges is removed', () => {
       'com.sec.android.provider.badge.permission.WRITE',
     ]),
   );
+});
+
+// Without it, iOS ends the app on "Save to Photos" in a linked site.
+test('iOS may ask only to save an image, and says why in each language', () => {
+  const key = 'NSPhotoLibraryAddUsageDescription';
   expect(
-    Object.keys(ios.infoPlist).filter(key => /UsageDescription$/.test(key)),
-  ).toEqual([]);
+    Object.keys(ios.infoPlist).filter(name => /UsageDescription$/.test(name)),
+  ).toEqual([key]);
+  expect(ios.infoPlist[key]).toBe(config.locales.en.ios[key]);
+  // Outside `ios`, the text would go into Android's resources too.
+  const locales = LANGUAGES.map(language => config.locales[language]);
+  expect(locales).toEqual(
+    LANGUAGES.map(() => ({ios: {[key]: expect.stringMatching(/^[^"]+$/)}})),
+  );
+  expect(new Set(locales.map(locale => locale.ios[key])).size).toBe(
+    LANGUAGES.length,
+  );
+});
+
+test('iOS 27 finds the scene that it needs to launch the app', () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations,
+  ).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [
+      {UISceneDelegateClassName: 'EXExpoAppSceneDelegate'},
+    ],
+  });
 });
 
 test('both platforms may ask for the dialer', () => {

@@ -3,7 +3,7 @@ import {WebView} from 'react-native-webview';
 
 const UNSEEN = {position: 'absolute', width: 1, height: 1, opacity: 0} as const;
 
-/** Android drops the cookies of visited sites only when an incognito view is made. */
+/** Making an incognito view drops all cookies and the cache. The library cannot clear a site's localStorage or IndexedDB. */
 export function CookieEraser(): ReactElement | null {
   const [made, setMade] = useState(false);
   return made ? null : (

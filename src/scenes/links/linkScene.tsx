@@ -18,6 +18,7 @@ function LinkedSite({link}: {link: Link}): ReactElement {
   const {t} = useWording();
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const [startUrl, setStartUrl] = useState(link.url);
   const [stage, setStage] = useState<'checking' | 'showing' | 'failed'>(
     'checking',
   );
@@ -59,9 +60,12 @@ function LinkedSite({link}: {link: Link}): ReactElement {
     case 'showing':
       return (
         <PageViewer
-          url={link.url}
+          url={startUrl}
           active={focused}
-          onFailure={() => setStage('failed')}
+          onFailure={url => {
+            setStartUrl(url);
+            setStage('failed');
+          }}
         />
       );
     case 'failed':

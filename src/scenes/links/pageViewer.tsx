@@ -21,11 +21,13 @@ export function PageViewer({
 }: PageViewerProps): ReactElement {
   const {t} = useWording();
   const view = useRef<WebView>(null);
+  const lastUrl = useRef(url);
   const [hasHistory, setHasHistory] = useState(false);
   useHardwareBack(
     active && hasHistory ? () => view.current?.goBack() : undefined,
   );
 
+  const fail = () => onFailure(lastUrl.current);
   const refuse = () => showToast('error', t('links.blocked'));
 
   function permits(target: string, isTopFrame?: boolean): boolean {
@@ -45,8 +47,8 @@ export function PageViewer({
         source={{uri: url}}
         style={layout.fill}
         incognito
-        // Android keeps localStorage even in incognito, where nothing could clear it.
-        domStorageEnabled={false}
+        // Without it, a site can load blank on Android.
+        domStorageEnabled
         injectedJavaScriptBeforeContentLoaded={PAGE_SCRIPT}
         injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
         onMessage={({nativeEvent}) => {
@@ -67,13 +69,17 @@ export function PageViewer({
             );
           }
         }}
-        onNavigationStateChange={state => setHasHistory(state.canGoBack)}
+        onNavigationStateChange={state => {
+          setHasHistory(state.canGoBack);
+          if (state.url.startsWith('https://')) {
+            lastUrl.current = state.url;
+          }
+        }}
         allowsBackForwardNavigationGestures
         startInLoadingState
-        onError={onFailure}
-        onHttpError={onFailure}
-        onRenderProcessGone={onFailure}
-        onContentProcessDidTerminate={onFailure}
+        onError={fail}
+        onRenderProcessGone={fail}
+        onContentProcessDidTerminate={fail}
       />
     </Frame>
   );

@@ -2,5 +2,6 @@ export interface PageViewerProps {
   url: string;
   /** False while another screen covers it. */
   active: boolean;
-  onFailure: () => void;
+  /** Gives the address of the page to try again. */
+  onFailure: (url: string) => void;
 }

@@ -1,5 +1,5 @@
-import {setStringAsync} from 'expo-clipboard';
 import {ReactElement} from 'react';
+import {copyText} from '../managers/clipboard';
 import {showToast} from '../managers/toast';
 import {Button} from './button';
 import {useWording} from './wording';
@@ -15,7 +15,7 @@ export function CopyButton({
 }): ReactElement {
   const {t} = useWording();
   async function copy(): Promise<void> {
-    const copied = await setStringAsync(text).catch(() => false);
+    const copied = await copyText(text).catch(() => false);
     showToast(
       copied ? 'success' : 'error',
       t(copied ? 'common.copied' : 'common.copyFailed'),

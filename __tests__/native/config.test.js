@@ -105,3 +105,22 @@ test('remote updates are off', () => {
     },
   });
 });
+
+test.each([
+  [undefined, '1'],
+  ['', '1'],
+  ['0', '0'],
+])('EXPO_OFFLINE=%p reaches Expo as %p, with telemetry off', (given, used) => {
+  const report = `process.on('exit', () => console.log(process.env.EXPO_OFFLINE, process.env.EXPO_NO_TELEMETRY))`;
+  const output = execFileSync(
+    process.execPath,
+    [
+      '--import',
+      `data:text/javascript,${report}`,
+      'scripts/expo.mjs',
+      '--version',
+    ],
+    {env: {...process.env, EXPO_OFFLINE: given, EXPO_NO_TELEMETRY: '0'}},
+  );
+  expect(String(output)).toContain(`\n${used} 1\n`);
+});

@@ -1,6 +1,7 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
-import {seed, shown, STUDENT, test, visitEveryScreen} from './support.mjs';
+import {visitEveryScreen} from './screens.mjs';
+import {seed, shown, STUDENT, test} from './support.mjs';
 
 for (const [colorScheme, language] of [
   ['light', 'en'],

@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
-import {LANGUAGES, test, visitEveryScreen} from './support.mjs';
+import {visitEveryScreen} from './screens.mjs';
+import {LANGUAGES, test} from './support.mjs';
 
 test.use({viewport: {width: 320, height: 640}});
 

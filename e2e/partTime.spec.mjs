@@ -11,11 +11,12 @@ for (const language of LANGUAGES) {
     await page.goto('/part-time');
     for (const [taps, headline] of [
       [[], answer.chooseProgram],
-      [['program-bachelor'], answer.unknown],
+      [['program-bachelor'], answer.chooseLevel],
+      [['level-unsure'], answer.unknown],
       [['level-met'], hours(25)],
       [['period-vacation'], answer.unlimited],
       [['level-not-met'], hours(10)],
-      [['program-language'], answer.unknown],
+      [['program-language', 'level-not-met'], answer.unknown],
       [['period-semesterWeekday'], hours(10)],
       [
         ['program-bachelor', 'work-situation', 'situation-lowGrades'],

@@ -1,7 +1,8 @@
 import {expect, test} from '@playwright/test';
 import {readBundle} from '../scripts/exportedBundle.mjs';
 import {startBundle} from './fakeRuntime.mjs';
-import {GRADES, SCREENS} from './support.mjs';
+import {SCREENS} from './screens.mjs';
+import {GRADES} from './support.mjs';
 
 const DAY = 86_400_000;
 const SEOUL = 9 * 3_600_000;
@@ -32,10 +33,10 @@ for (const platform of ['android', 'ios']) {
       platform === 'android' ? ['deadlines'] : [],
     );
     expect(phone.splashShown).toBe(false);
-    for (const [path, landmark, unfold] of SCREENS) {
+    for (const [path, landmark, steps] of SCREENS) {
       phone.openLink(`staytracker:/${path}`);
       await expect
-        .poll(() => phone.read(unfold ? 'page-scroll' : landmark), path)
+        .poll(() => phone.read(steps ? 'page-scroll' : landmark), path)
         .toBeDefined();
     }
     expect(phone.read('work-result')).toBe('Choose your Korean level');

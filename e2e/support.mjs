@@ -11,11 +11,11 @@ const readFolder = path =>
 export const wordingOf = language => readJson(`locales/${language}.json`);
 export const GUIDES = readFolder('content/guides');
 export const PROCEDURES = readFolder('content/procedures');
-const CONTACTS = readJson('content/contacts.json');
+export const CONTACTS = readJson('content/contacts.json');
 export const LINKS = readJson('content/links.json');
 
 /** Every test runs on 1 March 2025, at an hour when UTC is still on the day before. */
-const NOW = new Date('2025-03-01T08:00:00+09:00');
+export const NOW = new Date('2025-03-01T08:00:00+09:00');
 
 export const STUDENT = {
   entryDate: '2025-02-01',
@@ -27,6 +27,7 @@ export const GRADES = {
   gpaTerms: [{id: 'spring', name: 'Spring', scale: 4.5, createdAt: null}],
   gpaCourses: [
     {id: 'a', termId: 'spring', name: 'Korean', credits: 3, gradePoint: 4.5},
+    {id: 'b', termId: 'spring', name: 'Law', credits: 2, gradePoint: null},
   ],
 };
 
@@ -94,49 +95,9 @@ export const shown = (page, testId) =>
 
 export async function tap(page, ...testIds) {
   for (const testId of testIds) {
-    await shown(page, testId).click();
+    await shown(page, testId).first().click();
   }
 }
-
-/** Each route, what shows once it is drawn, and what to do to unfold the rest. */
-export const SCREENS = [
-  ['/', 'timeline'],
-  ['/stay', 'clear-data'],
-  ['/procedures', 'procedure-registration'],
-  ['/procedures', 'check-register', page => tap(page, 'show-checklist')],
-  ['/procedures/registration', 'toggle-done'],
-  [
-    '/part-time',
-    'offer-verdict',
-    async page => {
-      await tap(page, 'level-helper', 'certificate-topik');
-      await tap(page, 'level-met', 'work-situation');
-      await shown(page, 'offer-weekday').fill('30');
-    },
-  ],
-  ['/part-time/rules', 'table-graduate'],
-  ['/info', 'open-settings'],
-  [
-    '/gpa/convert',
-    'gpa-converted',
-    page => shown(page, 'gpa-value').fill('4.0'),
-  ],
-  ['/gpa/terms', 'term-spring'],
-  ['/gpa/terms/spring', 'course-1'],
-  ['/guides', 'guide-cards'],
-  ['/guides/job-seeker-to-work', 'guide-body'],
-  ['/contacts', `contact-${CONTACTS[0].id}`],
-  ['/links', 'link-hikorea'],
-  ['/links/hikorea', 'open-in-browser'],
-  ['/settings', 'reminder-time'],
-];
-
-/** What the browser's history buttons do; far quicker than loading the app again. */
-const changeAddress = (page, path) =>
-  page.evaluate(address => {
-    history.pushState(null, '', address);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
 
 export async function settle(page, testId) {
   await expect(shown(page, testId)).toBeVisible();
@@ -145,27 +106,4 @@ export async function settle(page, testId) {
     await new Promise(requestAnimationFrame);
     await new Promise(requestAnimationFrame);
   });
-}
-
-/** Goes through setup and then every route, calling `inspect` with the name of each. */
-export async function visitEveryScreen(page, language, inspect) {
-  await seed(page, {...STUDENT, language, onboarded: false}, GRADES);
-  await page.goto('/');
-  for (const step of [1, 2, 3]) {
-    await settle(page, 'setup-next');
-    await expect(page.getByRole('heading', {level: 1})).toHaveText(
-      wordingOf(language)
-        .setup.step.replace('{{step}}', step)
-        .replace('{{total}}', 3),
-    );
-    await inspect(`setup step ${step}`);
-    await tap(page, 'setup-next');
-  }
-  await settle(page, 'tab-home');
-  for (const [path, landmark, unfold] of SCREENS) {
-    await changeAddress(page, path);
-    await unfold?.(page);
-    await settle(page, landmark);
-    await inspect(`${path} (${landmark})`);
-  }
 }

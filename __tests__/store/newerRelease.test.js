@@ -40,7 +40,8 @@ test('fields and rows from a newer release are no damage, and survive a write', 
   await settle(store);
   expect(store.getState().storage.damageNotice).toBe(false);
   expect(storedTable('profile')).toMatchObject({...LATER, reminderHour: 7});
-  for (const name of TABLE_NAMES.filter(each => each !== 'profile')) {
+  expect(storedTable('workAnswers')).toMatchObject({...LATER, lowGrades: true});
+  for (const name of TABLE_NAMES.filter(each => Array.isArray(SAMPLE[each]))) {
     expect(storedTable(name).slice(0, -1)).toMatchObject(newer[name]);
   }
 });

@@ -183,6 +183,10 @@ export class RandomRun {
     } else if (name === 'renameCourse' && course) {
       dispatch(tableEdits.courseEdited({id: course.id, name: edit.to}));
       expect(this.tables.gpaCourses[0].name).toBe(edit.to);
+    } else if (name === 'gradeCourse' && course) {
+      const [typedGrade, gradePoint] = edit.to;
+      dispatch(tableEdits.courseEdited({id: course.id, typedGrade}));
+      expect(this.tables.gpaCourses[0]).toMatchObject({typedGrade, gradePoint});
     } else if (name === 'deleteCourse' && course) {
       dispatch(tableEdits.courseDeleted(course.id));
       expect(this.tables.gpaCourses).not.toContain(course);

@@ -34,6 +34,9 @@ const anyEdit = fc.oneof(
   }),
   kind('addCourse'),
   kind('renameCourse', {to: of('Law', '한국어')}),
+  kind('gradeCourse', {
+    to: of(['B+', 3.5], ['3,0', 3], ['P', null], ['x', null]),
+  }),
   kind('deleteCourse'),
   kind('deleteTerm'),
 );

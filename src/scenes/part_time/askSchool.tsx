@@ -1,4 +1,3 @@
-import {TFunction} from 'i18next';
 import {ReactElement} from 'react';
 import {Tinted} from '../../components/banner';
 import {CallButton} from '../../components/callButton';
@@ -8,8 +7,10 @@ import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {translatorFor} from '../../managers/translator';
 import {IMMIGRATION_LINE} from '../../models/contact';
+import {Language} from '../../models/language';
 import {Program} from '../../models/profile';
 import {Period} from '../../models/workRule';
+import {joinSentences} from '../../rules/spelling';
 
 interface Props {
   program: Program;
@@ -17,16 +18,24 @@ interface Props {
   reason: 'levelUnsure' | 'noRow';
 }
 
-const question = ({program, period, reason}: Props, t: TFunction): string =>
-  [
-    t(`work.ask.iAm.${program}`),
-    ...(reason === 'levelUnsure' ? [t('work.ask.level')] : []),
-    t(`work.ask.hours.${period}`),
-  ].join(' ');
+function question(
+  {program, period, reason}: Props,
+  language: Language,
+): string {
+  const t = translatorFor(language);
+  return joinSentences(
+    [
+      t(`work.ask.iAm.${program}`),
+      ...(reason === 'levelUnsure' ? [t('work.ask.level')] : []),
+      t(`work.ask.hours.${period}`),
+    ],
+    language,
+  );
+}
 
 export function AskSchool(props: Props): ReactElement {
   const {t, language} = useWording();
-  const korean = question(props, translatorFor('ko'));
+  const korean = question(props, 'ko');
   return (
     <Card testID="ask-school" title={t('work.ask.title')} icon="help-circle">
       <Txt>{t('work.ask.intro')}</Txt>
@@ -34,7 +43,9 @@ export function AskSchool(props: Props): ReactElement {
         <Txt testID="korean-question" variant="row" language="ko" selectable>
           {korean}
         </Txt>
-        {language !== 'ko' && <Txt variant="caption">{question(props, t)}</Txt>}
+        {language !== 'ko' && (
+          <Txt variant="caption">{question(props, language)}</Txt>
+        )}
       </Tinted>
       <CopyButton
         testID="copy-question"

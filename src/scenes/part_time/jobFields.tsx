@@ -36,7 +36,7 @@ function KindPicker({draft, onChange, idSuffix}: Props): ReactElement {
       <Tappable
         testID={`job-kind${idSuffix}`}
         aria-label={`${label}: ${nameOf(draft.kind)}`}
-        style={[styles.box, layout.row]}
+        style={[styles.box, layout.row, {paddingVertical: 8}]}
         onPress={() => setOpen(true)}>
         <Txt variant="input" ink={draft.kind ? 'text' : 'muted'} fill>
           {nameOf(draft.kind)}

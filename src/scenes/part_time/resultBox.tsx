@@ -83,7 +83,7 @@ export function ResultBox({
 }
 
 const styles = StyleSheet.create({
-  compact: {gap: 2, paddingVertical: 8},
+  compact: {gap: 4, paddingVertical: 8},
   headline: {flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: 32},
   words: {flexShrink: 1},
 });

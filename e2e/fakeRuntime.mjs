@@ -101,7 +101,7 @@ function expoModules(phone) {
   };
 }
 
-function fabric(phone) {
+function fabric(phone, onDraw) {
   const clone = (node, children, props) => ({
     ...node,
     children: children ?? [],
@@ -120,7 +120,10 @@ function fabric(phone) {
     appendChild: (parent, child) => parent.children.push(child),
     createChildSet: () => [],
     appendChildToSet: (set, child) => set.push(child),
-    completeRoot: (_root, children) => (phone.views = {props: {}, children}),
+    completeRoot(_root, children) {
+      phone.views = {props: {}, children};
+      onDraw(phone);
+    },
     registerEventHandler() {},
     unstable_getCurrentEventPriority() {},
   };
@@ -128,7 +131,7 @@ function fabric(phone) {
 
 const descendants = view => [view, ...view.children.flatMap(descendants)];
 
-export function startBundle(code, tables) {
+export function startBundle(code, tables, onDraw = () => {}) {
   const phone = {
     tables,
     splashShown: false,
@@ -165,7 +168,7 @@ export function startBundle(code, tables) {
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     __nativeComponentRegistry__hasComponent: () => true,
     nativeModuleProxy: modulesByName(reactNativeModules(phone), optional),
-    nativeFabricUIManager: fabric(phone),
+    nativeFabricUIManager: fabric(phone, onDraw),
     nativeLoggingHook: (text, level) => level > 2 && phone.errors.push(text),
     expo: {
       EventEmitter: Emitter,

@@ -8,7 +8,7 @@ import {useWording} from '../../components/wording';
 import {Contact} from '../../models/contact';
 import {bundledContacts} from '../../repositories/content';
 import {layout} from '../../styles/layout';
-import {ListPage} from '../shell/page';
+import {Page} from '../shell/page';
 
 function ContactCard({contact}: {contact: Contact}): ReactElement {
   const {pick} = useWording();
@@ -41,10 +41,10 @@ function ContactCard({contact}: {contact: Contact}): ReactElement {
 
 export function ContactsScene(): ReactElement {
   return (
-    <ListPage
-      rows={bundledContacts()}
-      rowsInView={5}
-      renderRow={contact => <ContactCard contact={contact} />}
-    />
+    <Page>
+      {bundledContacts().map(contact => (
+        <ContactCard key={contact.id} contact={contact} />
+      ))}
+    </Page>
   );
 }

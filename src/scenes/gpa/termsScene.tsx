@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ReactElement} from 'react';
+import {memo, ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Banner} from '../../components/banner';
 import {Button} from '../../components/button';
@@ -16,7 +16,8 @@ import {scaleLabel, termResult} from '../../rules/gpa';
 import {ListPage} from '../shell/page';
 import {WhenLoaded} from '../shell/unreadable';
 
-function TermRow({term}: {term: GpaTerm}): ReactElement {
+// Without memo, adding or deleting a term redraws every row.
+const TermRow = memo(function TermRow({term}: {term: GpaTerm}): ReactElement {
   const {t} = useWording();
   const navigation = useNavigation();
   const courses = useTracker(
@@ -41,7 +42,7 @@ function TermRow({term}: {term: GpaTerm}): ReactElement {
       </MenuRow>
     </RowsCard>
   );
-}
+});
 
 export function TermsScene({navigation}: SceneProps<'GpaTerms'>): ReactElement {
   const {t} = useWording();

@@ -1,5 +1,6 @@
-import {editProfile} from '../../src/redux/editTasks';
+import {editProfile, undoably} from '../../src/redux/editTasks';
 import {openStoredData, returnedToApp} from '../../src/redux/lifecycle';
+import {tableEdits} from '../../src/redux/reducers/tablesSlice';
 import {phone} from '../support/fakePhone';
 import {failCalls} from './support/interference';
 import {launch, pendingIds, settle} from './support/launch';
@@ -54,4 +55,17 @@ test('an edit of an unreadable profile is not reported as stored', async () => {
   failReading('profile');
   const store = await launch();
   expect(await store.dispatch(editProfile({reminderHour: 7}))).toBe(false);
+});
+
+test('grades that load after a tap neither end its Undo nor are undone by it', async () => {
+  const recover = failReading('gpaTerms');
+  const store = await launch();
+  store.dispatch(
+    undoably('procedures.undo', () => store.dispatch(EDITS.procedureStates)),
+  );
+  recover();
+  await store.dispatch(openStoredData());
+  expect(store.getState().tables).not.toEqual(SAMPLE);
+  store.dispatch(tableEdits.restored(store.getState().undo.before));
+  expect(store.getState().tables).toEqual(SAMPLE);
 });

@@ -2,6 +2,7 @@ import {nanoid} from '@reduxjs/toolkit';
 import {storedTerm} from '../models/gpa';
 import {Profile} from '../models/profile';
 import {StayDetails} from '../models/stay';
+import {TableName} from '../models/tables';
 import {WorkAnswers} from '../models/workAnswers';
 import {bundledWorkRules} from '../repositories/content';
 import {withAnswer} from '../rules/workMemory';
@@ -35,9 +36,14 @@ export const editProfile =
 export const undoably =
   (message: UndoOffer['message'], edit: () => unknown): Task =>
   (dispatch, getState) => {
-    const before = getState().tables;
+    const {tables} = getState();
     edit();
-    dispatch(undoEvents.offered({message, before}));
+    const changed = Object.entries(tables).filter(
+      ([name, rows]) => rows !== getState().tables[name as TableName],
+    );
+    dispatch(
+      undoEvents.offered({message, before: Object.fromEntries(changed)}),
+    );
   };
 
 export const answerWork =

@@ -103,7 +103,10 @@ export const tablesSlice = createSlice({
     workAnswered(tables, {payload}: PayloadAction<WorkAnswers>) {
       Object.assign(tables.workAnswers, payload);
     },
-    restored: (_, {payload}: PayloadAction<Tables>) => payload,
+    restored: (tables, {payload}: PayloadAction<Partial<Tables>>) => ({
+      ...tables,
+      ...payload,
+    }),
     reminderSwitched(tables, {payload}: PayloadAction<ReminderSetting>) {
       putRow(tables.reminderSettings, 'type', payload, payload);
     },

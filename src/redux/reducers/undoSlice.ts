@@ -1,4 +1,4 @@
-import {createSlice, isAnyOf, PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, PayloadAction} from '@reduxjs/toolkit';
 import {ParseKeys} from 'i18next';
 import {Tables} from '../../models/tables';
 import {storageEvents} from './storageSlice';
@@ -7,7 +7,8 @@ import {isTableEdit} from './tablesSlice';
 export interface UndoOffer {
   /** Says what the tap did. */
   message: ParseKeys;
-  before: Tables;
+  /** The tables that it changed. */
+  before: Partial<Tables>;
 }
 
 /** Any other change ends the offer, so going back to `before` undoes that one tap alone. */
@@ -20,11 +21,13 @@ export const undoSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addMatcher(isTableEdit, () => null)
-      .addMatcher(
-        isAnyOf(storageEvents.loaded, storageEvents.erased),
-        () => null,
-      ),
+      .addCase(storageEvents.erased, () => null)
+      .addCase(storageEvents.loaded, (offer, {payload}) =>
+        Object.keys(offer?.before ?? {}).some(name => name in payload.tables)
+          ? null
+          : offer,
+      )
+      .addMatcher(isTableEdit, () => null),
 });
 
 export const undoEvents = undoSlice.actions;

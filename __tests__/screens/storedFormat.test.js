@@ -1,3 +1,4 @@
+import {screen} from '@testing-library/react-native';
 import {phone} from '../support/fakePhone';
 import {
   absent,
@@ -8,13 +9,18 @@ import {
   tapText,
 } from '../support/student';
 import format1 from '../fixtures/format1.json';
+import format1WithDuties from '../fixtures/format1WithDuties.json';
 
-test('format 1 opens whole and unchanged', async () => {
-  Object.entries(format1).forEach(([key, text]) =>
+async function open(fixture) {
+  Object.entries(fixture).forEach(([key, text]) =>
     phone.storage.set(key, text),
   );
   await launch();
   expect(absent('damage-banner')).toBe(true);
+}
+
+test('what 1.0 stored opens whole and unchanged', async () => {
+  await open(format1);
   expect(see('expiry-day')).toHaveTextContent(/30 tháng 9, 2027/);
   expect(absent('registration-days')).toBe(true);
   expect(pendingTimes()).toMatchObject({
@@ -34,4 +40,27 @@ test('format 1 opens whole and unchanged', async () => {
   expect(see('course-name')).toHaveDisplayValue('한국어');
   expect(see('term-gpa')).toHaveTextContent('3.50');
   expect(Object.fromEntries(phone.storage)).toEqual(format1);
+});
+
+test('what 1.1 stored opens whole and unchanged', async () => {
+  await open(format1WithDuties);
+  expect(see('not-applied')).toBeVisible();
+  expect(absent('registration-days')).toBe(true);
+  expect(absent('duty-address-report')).toBe(true);
+  expect(see('duty-changed-details')).toHaveTextContent(/19 Jan 2027/);
+  expect(see('duty-work-permit')).toHaveTextContent(/29 Jan 2027/);
+  expect(pendingTimes()).toMatchObject({
+    'changed-details-7': '2027-01-12T00:00:00.000Z',
+    'studies-end-0': '2027-08-20T00:00:00.000Z',
+  });
+  expect(pendingTimes()).not.toHaveProperty('studies-end-after-7');
+  await tap('tab-part-time');
+  expect(see('period-vacation')).toBeChecked();
+  expect(see('work-result')).toHaveTextContent(/30/);
+  await tap('tab-info', 'open-terms');
+  await tapText('Term 1');
+  expect(screen.getByDisplayValue('B+')).toBeVisible();
+  expect(screen.getByDisplayValue('P')).toBeVisible();
+  expect(see('term-gpa')).toHaveTextContent('3.50');
+  expect(Object.fromEntries(phone.storage)).toEqual(format1WithDuties);
 });

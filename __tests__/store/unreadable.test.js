@@ -61,7 +61,7 @@ test('grades that load after a tap neither end its Undo nor are undone by it', a
   const recover = failReading('gpaTerms');
   const store = await launch();
   store.dispatch(
-    undoably('procedures.undo', () => store.dispatch(EDITS.procedureStates)),
+    undoably('undo.registered', () => store.dispatch(EDITS.procedureStates)),
   );
   recover();
   await store.dispatch(openStoredData());

@@ -53,5 +53,5 @@ export function Txt({
 const styles = StyleSheet.create({
   base: {maxWidth: '100%'},
   centered: {textAlign: 'center'},
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
 });

@@ -27,7 +27,7 @@ export function UndoBar(): ReactElement {
             <Button
               kind="plain"
               testID="undo"
-              label={t('procedures.undo')}
+              label={t('undo.action')}
               onPress={() => dispatch(tableEdits.restored(offer.before))}
             />
           </Tinted>

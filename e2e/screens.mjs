@@ -18,9 +18,9 @@ const appliedFor = expiryDate => ({
 });
 
 const EVERY_DUTY = {
+  checklistStates: [{itemId: 'report-address', moveInDate: '2025-02-15'}],
   profile: {
     entryDate: '2024-11-01',
-    moveInDate: '2025-02-15',
     changeDate: '2025-02-25',
     permitEndDate: '2025-03-20',
     studiesEndDate: '2025-03-25',

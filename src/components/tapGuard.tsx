@@ -3,12 +3,11 @@ import {
   ReactElement,
   ReactNode,
   use,
-  useCallback,
   useEffect,
   useRef,
   useState,
 } from 'react';
-import {GestureResponderEvent, StyleSheet, View} from 'react-native';
+import {GestureResponderEvent, Pressable, StyleSheet, View} from 'react-native';
 
 // A double tap does what one tap does, even when the first puts something new under the finger.
 
@@ -23,11 +22,17 @@ interface Tap {
   again?: () => void;
 }
 
-const LastTap = createContext<Tap | null>(null);
-const AdmitTap = createContext<(tap: Tap) => boolean>(() => true);
+interface TapGate {
+  /** False for the second half of a double tap. */
+  admit: (tap: Tap) => boolean;
+  /** Two taps with typing between them are not a double tap. */
+  typed: () => void;
+}
 
-/** Returns false for the second half of a double tap. */
-export const useAdmitTap = (): ((tap: Tap) => boolean) => use(AdmitTap);
+const LastTap = createContext<Tap | null>(null);
+const Gate = createContext<TapGate>({admit: () => true, typed: () => {}});
+
+export const useTapGate = (): TapGate => use(Gate);
 
 /** Covers the spot just tapped. A dialog is a window of its own, so it needs one too. */
 export function TapShield(): ReactElement | null {
@@ -35,11 +40,11 @@ export function TapShield(): ReactElement | null {
   const {pageX, pageY} = tap?.event?.nativeEvent ?? {};
   return pageX && pageY ? (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.window]}>
-      <View
-        testID="tap-shield"
-        collapsable={false}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={() => tap?.again?.()}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        android_disableSound
+        onPress={() => tap?.again?.()}
         style={[styles.spot, {left: pageX, top: pageY}]}
       />
     </View>
@@ -50,14 +55,19 @@ export function TapGuard({children}: {children: ReactNode}): ReactElement {
   const [lastTap, setLastTap] = useState<Tap | null>(null);
   // On a busy phone the second tap can come before the first is drawn.
   const lastControl = useRef<string | null>(null);
-  const admit = useCallback((tap: Tap) => {
-    if (tap.control === lastControl.current && !tap.again) {
-      return false;
-    }
-    lastControl.current = tap.control;
-    setLastTap(tap);
-    return true;
-  }, []);
+  const [gate] = useState((): TapGate => ({
+    admit(tap) {
+      if (tap.control === lastControl.current && !tap.again) {
+        return false;
+      }
+      lastControl.current = tap.control;
+      setLastTap(tap);
+      return true;
+    },
+    typed() {
+      lastControl.current = null;
+    },
+  }));
   useEffect(() => {
     const timer = setTimeout(() => {
       lastControl.current = null;
@@ -67,12 +77,12 @@ export function TapGuard({children}: {children: ReactNode}): ReactElement {
   }, [lastTap]);
 
   return (
-    <AdmitTap value={admit}>
+    <Gate value={gate}>
       <LastTap value={lastTap}>
         {children}
         <TapShield />
       </LastTap>
-    </AdmitTap>
+    </Gate>
   );
 }
 

@@ -8,7 +8,7 @@ import {
   ViewStyle,
 } from 'react-native';
 import {SIZE} from '../styles/sizes';
-import {useAdmitTap} from './tapGuard';
+import {useTapGate} from './tapGuard';
 
 interface Props extends Omit<PressableProps, 'style' | 'children'> {
   onPress: () => void;
@@ -35,7 +35,7 @@ export function Tappable({
   ...rest
 }: Props): ReactElement {
   const control = useId();
-  const admit = useAdmitTap();
+  const {admit} = useTapGate();
   return (
     <Pressable
       role={role}

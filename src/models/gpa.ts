@@ -8,7 +8,7 @@ export type Scale = (typeof SCALES)[number];
 
 export const DEFAULT_SCALE: Scale = 4.5;
 export const CREDIT_RANGE = {min: 0.5, max: 10};
-export const GRADE_RANGE = {min: 0, max: Math.max(...SCALES)};
+const GRADE_RANGE = {min: 0, max: Math.max(...SCALES)};
 export const NAME_LIMIT = 60;
 export const COURSE_LIMIT = 50;
 export const TERM_LIMIT = 100;

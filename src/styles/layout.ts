@@ -4,7 +4,6 @@ import {SIZE} from './sizes';
 export const layout = StyleSheet.create({
   fill: {flex: 1},
   grow: {flexGrow: 1, maxWidth: '100%'},
-  hidden: {display: 'none'},
   row: {flexDirection: 'row', alignItems: 'center', gap: SIZE.gap},
   topRow: {flexDirection: 'row', alignItems: 'flex-start', gap: 8},
   wrapRow: {

@@ -3,6 +3,7 @@ import {TextInput} from 'react-native';
 import {textStyle} from '../../styles/textStyles';
 import {useTheme} from '../../styles/theme';
 import {fitToLimit} from '../../utils/typedText';
+import {useTapGate} from '../tapGuard';
 import {useWording} from '../wording';
 import {Labelled, LabelledProps, useInputStyles} from './labelled';
 
@@ -31,6 +32,7 @@ export function TextField({
   const styles = useInputStyles();
   const {palette} = useTheme();
   const {t, language} = useWording();
+  const tapGate = useTapGate();
   const [full, setFull] = useState(false);
   const error = full ? t('common.limitReached', {limit}) : labelled.error;
   const refused = error !== undefined;
@@ -44,13 +46,12 @@ export function TextField({
         onChangeText={typed => {
           const kept = fitToLimit(value, typed, limit);
           setFull(kept !== typed);
+          tapGate.typed();
           onChange(kept);
         }}
-
         autoFocus={autoFocus}
         autoComplete="off"
         inputMode={kind === 'number' ? 'decimal' : 'text'}
-
         multiline={kind === 'paragraph'}
         returnKeyType={kind === 'paragraph' ? undefined : 'done'}
         style={[

@@ -43,6 +43,6 @@ export const storedWorkAnswers = object({
 
 export type WorkAnswers = InferType<typeof storedWorkAnswers>;
 
-export type Student = WorkAnswers & {program: Program};
+export type StudentAnswers = WorkAnswers & {program: Program};
 
 export const NO_ANSWERS: WorkAnswers = storedWorkAnswers.getDefault();

@@ -1,5 +1,5 @@
 import {Program} from '../models/profile';
-import {LevelAnswer, Student, YEARS} from '../models/workAnswers';
+import {LevelAnswer, StudentAnswers, YEARS} from '../models/workAnswers';
 import {LevelGroup, WorkRulebook} from '../models/workRule';
 
 export interface LevelFinding {
@@ -16,7 +16,7 @@ const groupsOf = (program: Program): readonly LevelGroup[] =>
 function levelIn(
   book: WorkRulebook,
   group: LevelGroup,
-  student: Student,
+  student: StudentAnswers,
 ): LevelAnswer | null {
   const {certificate} = student;
   if (!certificate || certificate === 'none') {
@@ -39,7 +39,7 @@ function levelIn(
 /** What her certificate shows. Null until she has named it and its grade. */
 export function assessLevel(
   book: WorkRulebook,
-  student: Student,
+  student: StudentAnswers,
 ): LevelFinding | null {
   const {program, year} = student;
   const groups = program === 'bachelor' && year ? [year] : groupsOf(program);
@@ -49,18 +49,24 @@ export function assessLevel(
   return level ? {level: level === other ? level : null, groups} : null;
 }
 
-export const gradeMatters = (book: WorkRulebook, student: Student): boolean =>
+export const gradeMatters = (
+  book: WorkRulebook,
+  student: StudentAnswers,
+): boolean =>
   student.certificate !== null &&
   !assessLevel(book, {...student, [student.certificate]: null});
 
-export const yearMatters = (book: WorkRulebook, student: Student): boolean =>
+export const yearMatters = (
+  book: WorkRulebook,
+  student: StudentAnswers,
+): boolean =>
   student.program === 'bachelor' &&
   student.certificate !== 'english' &&
   !assessLevel(book, {...student, year: null})?.level;
 
 /** Null if unknown: "met" may rest on a lower level, or on English. */
 export function holdsKoreanLevel(
-  student: Student,
+  student: StudentAnswers,
   needed: number,
 ): boolean | null {
   const {certificate, level} = student;

@@ -1,4 +1,4 @@
-import {Student} from '../models/workAnswers';
+import {StudentAnswers} from '../models/workAnswers';
 import {WorkRulebook} from '../models/workRule';
 import {NumberRange} from '../utils/typedText';
 import {Allowance, isSharedTotal, weekFor} from './workHours';
@@ -48,7 +48,7 @@ function hoursOver(hours: number, allowance: Allowance): number | null {
 /** The hours of all her jobs together, against each limit of her week. */
 export function countHours(
   book: WorkRulebook,
-  student: Student,
+  student: StudentAnswers,
   jobs: JobHours[],
 ): HoursCount {
   const week = weekFor(book, student);

@@ -1,5 +1,5 @@
 import {StayFacts} from '../models/stay';
-import {Student} from '../models/workAnswers';
+import {StudentAnswers} from '../models/workAnswers';
 import {WorkRulebook} from '../models/workRule';
 import {addMonths, CalendarDay} from '../utils/calendarDay';
 import {progressOf, statusChangedFor, tickOf} from './ticks';
@@ -46,7 +46,7 @@ function studiesHaveEnded(stay: StayFacts): boolean {
 /** Everything that forbids work today. */
 export function bansOnWork(
   book: WorkRulebook,
-  student: Student | null,
+  student: StudentAnswers | null,
   stay: StayFacts,
 ): WorkBan[] {
   const {entryDate, expiryDate, today} = stay;

@@ -1,5 +1,5 @@
 import {StayFacts} from '../models/stay';
-import {Student, WorkAnswers} from '../models/workAnswers';
+import {StudentAnswers, WorkAnswers} from '../models/workAnswers';
 import {WorkRulebook} from '../models/workRule';
 import {permitHasEnded} from './ticks';
 import {awaitsExtension, bansOnWork, WorkBan} from './workBans';
@@ -11,7 +11,7 @@ export type OpenQuestion = 'level' | 'stage' | 'entry';
 export interface WorkCase {
   answers: WorkAnswers;
   /** Null until her program is known. */
-  student: Student | null;
+  student: StudentAnswers | null;
   bans: WorkBan[];
   /** Unanswered, and able to change the answer. */
   questions: OpenQuestion[];

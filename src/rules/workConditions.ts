@@ -1,10 +1,10 @@
 import {StayDates} from '../models/stay';
-import {Student} from '../models/workAnswers';
+import {StudentAnswers} from '../models/workAnswers';
 import {ConditionId} from '../models/workRule';
 import {Allowance, atThesis, isSharedTotal} from './workHours';
 
 function programConditions(
-  student: Student,
+  student: StudentAnswers,
   {entryDate}: StayDates,
 ): ConditionId[] {
   if (student.program === 'language') {
@@ -23,7 +23,7 @@ function programConditions(
 
 /** The conditions that go with one answer, the permit first. */
 export function conditionsFor(
-  student: Student,
+  student: StudentAnswers,
   allowance: Allowance,
   stay: StayDates,
 ): ConditionId[] {

@@ -1,5 +1,5 @@
 import {Program} from '../models/profile';
-import {Student} from '../models/workAnswers';
+import {StudentAnswers} from '../models/workAnswers';
 import {Period, WorkRule, WorkRulebook} from '../models/workRule';
 
 export type Situation =
@@ -24,11 +24,11 @@ const findWorkRule = (
       row.period === period,
   );
 
-export const atThesis = ({program, stage}: Student): boolean =>
+export const atThesis = ({program, stage}: StudentAnswers): boolean =>
   program === 'graduate' && stage === 'thesis';
 
 /** The situation questions that can change this student's answer. */
-export function relevantSituations(student: Student): Situation[] {
+export function relevantSituations(student: StudentAnswers): Situation[] {
   const {program, level} = student;
   if (program === 'language') {
     return ['lowAttendance'];
@@ -41,13 +41,15 @@ export function relevantSituations(student: Student): Situation[] {
 }
 
 /** A switch left on under another program or level counts for nothing. */
-export const isInSituation = (student: Student, key: Situation): boolean =>
-  student[key] && relevantSituations(student).includes(key);
+export const isInSituation = (
+  student: StudentAnswers,
+  key: Situation,
+): boolean => student[key] && relevantSituations(student).includes(key);
 
 /** The table's answer for one period, before anything that bars work. */
 export function allowanceFor(
   book: WorkRulebook,
-  student: Student,
+  student: StudentAnswers,
   period: Period,
 ): Allowance {
   if (student.level === null || student.level === 'unsure') {
@@ -84,7 +86,10 @@ export function allowanceFor(
 
 export type WorkWeek = Record<Period, Allowance>;
 
-export const weekFor = (book: WorkRulebook, student: Student): WorkWeek => ({
+export const weekFor = (
+  book: WorkRulebook,
+  student: StudentAnswers,
+): WorkWeek => ({
   semesterWeekday: allowanceFor(book, student, 'semesterWeekday'),
   weekend: allowanceFor(book, student, 'weekend'),
   vacation: allowanceFor(book, student, 'vacation'),

@@ -1,4 +1,4 @@
-import {Student} from '../models/workAnswers';
+import {StudentAnswers} from '../models/workAnswers';
 import {JOB_KINDS, JobKind, JobRule, WorkRulebook} from '../models/workRule';
 import {holdsKoreanLevel} from './koreanLevel';
 import {countHours, HoursCount, JobHours} from './offerHours';
@@ -29,7 +29,7 @@ export interface OfferVerdict extends HoursCount {
 
 function rulingOn(
   book: WorkRulebook,
-  student: Student,
+  student: StudentAnswers,
   kind: JobKind,
 ): JobRule['ruling'] {
   const {ruling} = book.jobs[kind];
@@ -46,7 +46,12 @@ const when = (holds: boolean, reason: OfferReason): OfferReason[] =>
 /** One verdict for all her jobs: the gravest that applies. */
 export function judgeOffer(
   book: WorkRulebook,
-  {student, bans, questions, awaitsExtension}: WorkCase & {student: Student},
+  {
+    student,
+    bans,
+    questions,
+    awaitsExtension,
+  }: WorkCase & {student: StudentAnswers},
   jobs: Job[],
 ): OfferVerdict {
   const jobsThat = (ruling: JobRule['ruling']): OfferReason[] =>
@@ -69,7 +74,9 @@ export function judgeOffer(
 
   // Without a level, only hours that are over at the best level can be judged.
   const levelKnown = student.level === 'met' || student.level === 'notMet';
-  const atBest: Student = levelKnown ? student : {...student, level: 'met'};
+  const atBest: StudentAnswers = levelKnown
+    ? student
+    : {...student, level: 'met'};
   const count = countHours(book, atBest, jobs);
   const {over} = count;
   const parts = levelKnown ? count.parts : [];

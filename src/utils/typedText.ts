@@ -75,8 +75,9 @@ function inRange(value: number, {min, max}: NumberRange): TypedNumber {
 }
 
 const PER_WEEK = /^(주당?|毎?週|每[周週])|(\/|per|a)(week|wk|tuần|주|[周週])$/g;
-const HOURS = /hours?|hrs?|h(?!ú)|시간|時間|[个個]?小[时時]|giờ|gio|tiếng|g/;
-const MINUTES = /(minutes?|mins?|m|분|分[钟鐘]?|phút|p)$/;
+const HOUR_UNIT =
+  /hours?|hrs?|h(?!ú)|시간|時間|[个個]?小[时時]|giờ|gio|tiếng|g/;
+const MINUTE_UNIT = /(minutes?|mins?|m|분|分[钟鐘]?|phút|p)$/;
 const HALF = /h(반|半|rưỡi)$/;
 
 /** Also reads `22:30`, `22h30`, and hours with their unit in any of the six languages. */
@@ -86,10 +87,11 @@ export function readHours(text: string, range: NumberRange): TypedNumber {
     // A space between two digits stays, so that "2 5" is refused.
     .replace(/\s+(?!\d)|([^\d\s.,])\s+/g, '$1')
     .replace(PER_WEEK, '')
-    .replace(HOURS, 'h')
+    .replace(HOUR_UNIT, 'h')
     .replace(HALF, 'h30');
   const [, hours, minutes] =
-    /^(\d+)(?:h|:(?=\d\d))([0-5]?\d)$/.exec(plain.replace(MINUTES, '')) ?? [];
+    /^(\d+)(?:h|:(?=\d\d))([0-5]?\d)$/.exec(plain.replace(MINUTE_UNIT, '')) ??
+    [];
   return hours
     ? inRange(Number(hours) + Number(minutes) / 60, range)
     : readNumber(plain.replace(/h$/, '') || text, range);

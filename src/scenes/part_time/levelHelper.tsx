@@ -4,7 +4,7 @@ import {useWording} from '../../components/wording';
 import {
   Certificate,
   CERTIFICATES,
-  Student,
+  StudentAnswers,
   YEARS,
 } from '../../models/workAnswers';
 import {bundledWorkRules} from '../../repositories/content';
@@ -41,7 +41,7 @@ function nameGrade(certificate: Graded, grade: number, t: TFunction): string {
       });
 }
 
-function HelperQuestions({student}: {student: Student}): ReactElement {
+function HelperQuestions({student}: {student: StudentAnswers}): ReactElement {
   const {t} = useWording();
   const book = bundledWorkRules();
   const {certificate} = student;
@@ -83,7 +83,11 @@ function HelperQuestions({student}: {student: Student}): ReactElement {
   );
 }
 
-export function LevelHelper({student}: {student: Student}): ReactElement {
+export function LevelHelper({
+  student,
+}: {
+  student: StudentAnswers;
+}): ReactElement {
   const {t} = useWording();
   return (
     <Fold testID="level-helper" icon="translate" title={t('work.helper.title')}>

@@ -4,7 +4,7 @@ import {Banner} from '../../components/banner';
 import {LiveRegion} from '../../components/liveRegion';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {Student} from '../../models/workAnswers';
+import {StudentAnswers} from '../../models/workAnswers';
 import {bundledWorkRules} from '../../repositories/content';
 import {assessLevel, LevelFinding, yearMatters} from '../../rules/koreanLevel';
 import {
@@ -23,7 +23,7 @@ const FINDING_LOOKS = {
 
 /** What a higher level, or a later year, would change. */
 function outlook(
-  student: Student,
+  student: StudentAnswers,
   {level, groups}: LevelFinding,
   t: TFunction,
 ): string[] {
@@ -54,7 +54,11 @@ function outlook(
 }
 
 /** What her certificate shows, and why. */
-export function LevelVerdict({student}: {student: Student}): ReactElement {
+export function LevelVerdict({
+  student,
+}: {
+  student: StudentAnswers;
+}): ReactElement {
   const {t} = useWording();
   const book = bundledWorkRules();
   const finding = assessLevel(book, student);

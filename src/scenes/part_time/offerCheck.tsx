@@ -4,7 +4,7 @@ import {Button} from '../../components/button';
 import {Card} from '../../components/card';
 import {Txt} from '../../components/txt';
 import {useWording, Wording} from '../../components/wording';
-import {Student} from '../../models/workAnswers';
+import {StudentAnswers} from '../../models/workAnswers';
 import {bundledWorkRules} from '../../repositories/content';
 import {
   JobHours,
@@ -21,7 +21,7 @@ import {PermitLink} from './permitLink';
 import {Result, ResultBox} from './resultBox';
 import {describeCondition, describeReason} from './workWording';
 
-type KnownCase = WorkCase & {student: Student};
+type KnownCase = WorkCase & {student: StudentAnswers};
 
 const BLANK_JOB: JobDraft = {kind: null, weekday: '', weekend: ''};
 

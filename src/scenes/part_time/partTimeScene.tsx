@@ -3,7 +3,7 @@ import {Bullets} from '../../components/bullets';
 import {Card} from '../../components/card';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {Student} from '../../models/workAnswers';
+import {StudentAnswers} from '../../models/workAnswers';
 import {useTracker} from '../../redux/hooks';
 import {selectDates, selectWorkCase} from '../../redux/selectors';
 import {bundledWorkRules} from '../../repositories/content';
@@ -24,7 +24,7 @@ function ConditionsCard({
   student,
   allowance,
 }: {
-  student: Student;
+  student: StudentAnswers;
   allowance: Allowance;
 }): ReactElement {
   const wording = useWording();

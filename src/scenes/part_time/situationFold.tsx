@@ -1,14 +1,18 @@
 import {ReactElement} from 'react';
 import {SwitchRow} from '../../components/form/switchRow';
 import {useWording} from '../../components/wording';
-import {Student} from '../../models/workAnswers';
+import {StudentAnswers} from '../../models/workAnswers';
 import {answerWork} from '../../redux/editTasks';
 import {useTrackerDispatch} from '../../redux/hooks';
 import {relevantSituations} from '../../rules/workHours';
 import {Fold} from './fold';
 import {limitFigures} from './workWording';
 
-export function SituationFold({student}: {student: Student}): ReactElement {
+export function SituationFold({
+  student,
+}: {
+  student: StudentAnswers;
+}): ReactElement {
   const wording = useWording();
   const {t} = wording;
   const dispatch = useTrackerDispatch();

@@ -51,3 +51,16 @@ test('the field being typed in stays in view when a keyboard takes room', async 
   await expect(field).toBeInViewport({ratio: 1});
   await expect.poll(uncovered).toBe(true);
 });
+
+for (const language of LANGUAGES) {
+  test(`a graduate sees the thesis limit with her answer in ${language}`, async ({
+    page,
+  }) => {
+    await seed(page, {language, program: 'graduate'});
+    await page.goto('/part-time');
+    await tap(page, 'level-met', 'period-vacation');
+    await expect(shown(page, 'work-answer').getByText(/30/)).toBeInViewport({
+      ratio: 0.95,
+    });
+  });
+}

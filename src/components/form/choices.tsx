@@ -38,11 +38,15 @@ export function Choices<Value extends string | number | boolean>({
   const width = look === 'grid' ? styles.gridCell : styles.segmentCell;
   return (
     <View style={layout.tightStack}>
-      {!tabs && <Txt variant="label">{label}</Txt>}
-      {hint !== undefined && (
-        <Txt variant="caption" ink="muted">
-          {hint}
-        </Txt>
+      {!tabs && (
+        <View style={styles.heading}>
+          <Txt variant="label">{label}</Txt>
+          {hint !== undefined && (
+            <Txt variant="caption" ink="muted">
+              {hint}
+            </Txt>
+          )}
+        </View>
       )}
       <View
         role={tabs ? 'tablist' : 'radiogroup'}
@@ -79,6 +83,13 @@ export function Choices<Value extends string | number | boolean>({
 }
 
 const useStyles = themedSheet(palette => ({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
   track: {backgroundColor: palette.track, borderRadius: 10, padding: 3},
   across: {flexDirection: 'row', flexWrap: 'wrap'},
   cell: {

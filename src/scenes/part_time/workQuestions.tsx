@@ -66,5 +66,5 @@ export function WorkQuestions({answers}: {answers: WorkAnswers}): ReactElement {
 
 const styles = StyleSheet.create({
   // Questions, answer and notice must share a 640-point screen.
-  compact: {padding: 10, gap: 8},
+  compact: {padding: 10, gap: 6},
 });

@@ -124,3 +124,15 @@ test('a screen that throws offers a way back', async () => {
   broken.mockRestore();
   silenced.mockRestore();
 });
+
+test('a wrong date in setup, then Back and Skip, returns to that date', async () => {
+  await launchWith({entryDate: '2026-12-07', onboarded: false});
+  await tap('setup-next');
+  await pickDate('expiry-date', '2026-12-01');
+  await tap('back');
+  expect(absent('expiry-date')).toBe(true);
+  await tap('setup-skip');
+  expect(see('expiry-date')).toHaveTextContent(/1 Dec 2026/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/entry/i);
+  expect(stored('profile').onboarded).toBe(false);
+});

@@ -1,5 +1,5 @@
 import {ParseKeys} from 'i18next';
-import {Step} from '../models/duty';
+import {isApplied, Step} from '../models/duty';
 import {Language} from '../models/language';
 import {ScheduledReminder, TEST_REMINDER_ID} from '../models/reminder';
 import {joinSentences} from '../rules/spelling';
@@ -46,8 +46,7 @@ export function wordReminder(
   }
   const days = spellDays(duty, day, language);
   // Not everyone extends: some leave.
-  const asksIfStaying =
-    duty.id === 'extension' && !duty.step.startsWith('applied');
+  const asksIfStaying = duty.id === 'extension' && !isApplied(duty);
   const sentences: ParseKeys[] = [
     ...(asksIfStaying ? (['notification.staying'] as const) : []),
     ...BODIES[duty.step],

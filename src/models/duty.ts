@@ -53,3 +53,6 @@ export interface Duty extends DutyDays {
   pressing: boolean;
   step: Step;
 }
+
+export const isApplied = ({step}: Duty): boolean =>
+  step === 'applied' || step === 'appliedExpired';

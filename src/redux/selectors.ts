@@ -76,7 +76,7 @@ export const selectDuties = createSelector([selectStayFacts], dutiesOf);
 
 export const selectDutyOf = (
   state: TrackerState,
-  id: ProcedureId | null,
+  id: ProcedureId,
 ): Duty | undefined =>
   selectDuties(state).find(duty => duty.procedureId === id);
 
@@ -117,14 +117,15 @@ export const selectPendingReminders = createSelector(
 );
 
 /** Some would still come if every switch were on. */
-export function selectRemindersSwitchedOff(state: TrackerState): boolean {
-  const {reminderHour, reminderMinute} = selectProfile(state);
-  return planReminders(selectStayFacts(state), {
-    settings: [],
-    time: timeOfDay(reminderHour, reminderMinute),
-    checkIns: false,
-  }).some(({fireAt}) => Date.parse(fireAt) > state.time.now);
-}
+export const selectRemindersSwitchedOff = createSelector(
+  [selectStayFacts, selectProfile, (state: TrackerState) => state.time.now],
+  (facts, {reminderHour, reminderMinute}, now) =>
+    planReminders(facts, {
+      settings: [],
+      time: timeOfDay(reminderHour, reminderMinute),
+      checkIns: false,
+    }).some(({fireAt}) => Date.parse(fireAt) > now),
+);
 
 /** Why reminders cannot come, when that is worth a banner. */
 export function selectReminderObstacle(

@@ -1,4 +1,4 @@
-import {Duty, DutyDays, DutyId, Step} from '../models/duty';
+import {Duty, DutyDays, DutyId, isApplied, Step} from '../models/duty';
 import {ProcedureId} from '../models/procedure';
 import {ReminderType} from '../models/reminder';
 import {DateField, StayFacts} from '../models/stay';
@@ -97,7 +97,7 @@ export const DUTY_KINDS: Record<DutyId, DutyKind> = {
       ...remind(
         'expiry',
         before(duty, 90, 30, 7),
-        duty.step.startsWith('applied')
+        isApplied(duty)
           ? dayAfter(duty)
           : [...before(duty, 14), duty.onlineBy, ...endGame(duty)],
       ),

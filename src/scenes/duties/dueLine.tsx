@@ -27,6 +27,16 @@ export const describeDue = ({id, due}: Duty, {t, spell}: Wording): string =>
     date: spell(due),
   });
 
+export function AppliedLine(): ReactElement | null {
+  const {t, spell} = useWording();
+  const day = tickOf(useTracker(selectStayFacts), 'extension')?.day;
+  return day ? (
+    <Txt variant="label" ink="blue">
+      {t('procedures.appliedOn', {date: spell(day)})}
+    </Txt>
+  ) : null;
+}
+
 interface Props {
   procedureId: ProcedureId;
   /** Red even while it is far off. */
@@ -41,7 +51,6 @@ export function DueLine({procedureId, warns, testID}: Props): ReactElement {
   const facts = useTracker(selectStayFacts);
   const duty = useTracker(state => selectDutyOf(state, procedureId));
   const progress = progressOf(facts, procedureId);
-  const appliedOn = progress === 'applied' && tickOf(facts, procedureId)?.day;
   const red = warns || duty?.pressing;
   return (
     <>
@@ -50,11 +59,7 @@ export function DueLine({procedureId, warns, testID}: Props): ReactElement {
           {t('procedures.done')}
         </Txt>
       )}
-      {appliedOn && (
-        <Txt variant="label" ink="blue">
-          {t('procedures.appliedOn', {date: spell(appliedOn)})}
-        </Txt>
-      )}
+      {progress === 'applied' && <AppliedLine />}
       {duty && (
         <Txt
           testID={testID}

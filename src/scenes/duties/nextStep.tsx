@@ -7,7 +7,7 @@ import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
 import {spellDays} from '../../managers/dutyWording';
 import {IMMIGRATION_LINE} from '../../models/contact';
-import {Duty, Step} from '../../models/duty';
+import {Duty, isApplied, Step} from '../../models/duty';
 import {undoably} from '../../redux/editTasks';
 import {useTracker, useTrackerDispatch} from '../../redux/hooks';
 import {UndoOffer} from '../../redux/reducers/undoSlice';
@@ -22,9 +22,6 @@ const CALLS_FOR_HELP: Step[] = [
   'overdueClosed',
   'appliedExpired',
 ];
-
-export const isApplied = ({step}: Duty): boolean =>
-  step === 'applied' || step === 'appliedExpired';
 
 export function StepText({duty}: {duty: Duty}): ReactElement {
   const {t, language} = useWording();

@@ -5,15 +5,15 @@ import {RowsCard} from '../../components/card';
 import {MenuRow} from '../../components/menuRow';
 import {Txt} from '../../components/txt';
 import {useWording} from '../../components/wording';
-import {Duty} from '../../models/duty';
+import {Duty, isApplied} from '../../models/duty';
 import {useTracker} from '../../redux/hooks';
 import {selectDuties, selectStayFacts} from '../../redux/selectors';
 import {stayStatus} from '../../rules/deadlines';
-import {tickOf} from '../../rules/ticks';
 import {layout} from '../../styles/layout';
 import {Accent} from '../../styles/palette';
 import {useTheme} from '../../styles/theme';
-import {DutyActions, isApplied, StepText} from '../duties/nextStep';
+import {AppliedLine} from '../duties/dueLine';
+import {DutyActions, StepText} from '../duties/nextStep';
 import {Ring} from './ring';
 import {STATUS_LOOKS, StatusChip} from './statusChip';
 import {Timeline} from './timeline';
@@ -64,7 +64,6 @@ export function ExpiryCard({duty}: {duty: Duty}): ReactElement {
   // The stay can then end early, whatever the card says.
   const status = studiesEnded && !duty.pressing ? 'studiesEnded' : byDates;
   const {accent} = STATUS_LOOKS[status];
-  const appliedOn = isApplied(duty) && tickOf(facts, 'extension')?.day;
   return (
     <RowsCard testID="duty-extension">
       <View style={layout.cardBody}>
@@ -78,11 +77,7 @@ export function ExpiryCard({duty}: {duty: Duty}): ReactElement {
             <Txt testID="expiry-day" variant="row">
               {spell(duty.due)}
             </Txt>
-            {appliedOn && (
-              <Txt variant="label" ink="blue">
-                {t('procedures.appliedOn', {date: spell(appliedOn)})}
-              </Txt>
-            )}
+            {isApplied(duty) && <AppliedLine />}
           </View>
         </View>
         {(duty.pressing || isApplied(duty)) && <StepText duty={duty} />}

@@ -22,7 +22,7 @@ export function UndoBar(): ReactElement {
         <ActionBar>
           <Tinted testID="undo-bar" accent="blue" style={styles.bar}>
             <Txt variant="label" fill>
-              {t(offer.message)}
+              {message}
             </Txt>
             <Button
               kind="plain"
